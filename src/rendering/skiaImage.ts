@@ -1,0 +1,181 @@
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+  type SkPaint,
+  type SkRect,
+  type SkSurface,
+} from 'react-native-skia';
+
+import { runInDisposalScope, type TrackObject } from './disposalScope';
+
+// Every function here that returns an image returns decoded pixels in CPU memory, which any
+// thread can draw. The caller disposes it.
+
+export interface PixelSize {
+  widthPx: number;
+  heightPx: number;
+}
+
+/** Skia aborts the process on iOS for a surface larger than the GPU's texture limit. */
+const MAX_SURFACE_EDGE_PX = 4096;
+const BYTES_PER_PIXEL = 4;
+
+const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
+/** A chunk's length, type and checksum fields. */
+const PNG_CHUNK_OVERHEAD_BYTES = 12;
+const PNG_END_CHUNK_TYPE = 0x49454e44;
+
+/** Returns true for a PNG without its end chunk, which Skia would decode with blank rows. */
+function isTruncatedPng(bytes: Uint8Array): boolean {
+  if (!PNG_SIGNATURE.every((value, index) => bytes[index] === value)) return false;
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  let offset = PNG_SIGNATURE.length;
+  while (offset + PNG_CHUNK_OVERHEAD_BYTES <= bytes.length) {
+    if (view.getUint32(offset + 4) === PNG_END_CHUNK_TYPE) return false;
+    offset += view.getUint32(offset) + PNG_CHUNK_OVERHEAD_BYTES;
+  }
+  return true;
+}
+
+function copyToCpuMemory(image: SkImage): SkImage {
+  const copy = image.makeNonTextureImage();
+  if (copy === null) throw new Error('The pixels of the image are unreadable');
+  return copy;
+}
+
+/** Decodes a PNG, JPEG or WebP file at once. Throws if `bytes` is not an image or is truncated. */
+export function decodeImage(bytes: Uint8Array): SkImage {
+  if (isTruncatedPng(bytes)) throw new Error(`The PNG is truncated at ${bytes.length} bytes`);
+  return runInDisposalScope((track) => {
+    const lazyImage = Skia.Image.MakeImageFromEncoded(track(Skia.Data.fromBytes(bytes)));
+    if (lazyImage === null) throw new Error(`${bytes.length} bytes are not a supported image`);
+    return copyToCpuMemory(track(lazyImage));
+  });
+}
+
+/** Creates a transparent surface. Where no GPU exists, as in Node, `gpu` draws on the CPU. */
+export function createSurface(
+  { widthPx, heightPx }: PixelSize,
+  backend: 'gpu' | 'cpu' = 'gpu',
+): SkSurface {
+  const isValidEdge = (edgePx: number) =>
+    Number.isInteger(edgePx) && edgePx >= 1 && edgePx <= MAX_SURFACE_EDGE_PX;
+  if (!isValidEdge(widthPx) || !isValidEdge(heightPx)) {
+    throw new RangeError(
+      `widthPx and heightPx must be integers from 1 to ${MAX_SURFACE_EDGE_PX}, got ${widthPx} × ${heightPx}`,
+    );
+  }
+  const surface =
+    backend === 'gpu'
+      ? Skia.Surface.MakeOffscreen(widthPx, heightPx)
+      : Skia.Surface.Make(widthPx, heightPx);
+  if (surface === null) throw new Error(`Cannot allocate a ${widthPx} × ${heightPx} surface`);
+  surface.getCanvas().clear(Skia.Color('transparent'));
+  return surface;
+}
+
+export function readSurfaceImage(surface: SkSurface): SkImage {
+  surface.flush();
+  return runInDisposalScope((track) => copyToCpuMemory(track(surface.makeImageSnapshot())));
+}
+
+/** Returns what `draw` paints on a transparent canvas. Objects passed to `track` are disposed. */
+export function renderImage(
+  size: PixelSize,
+  draw: (canvas: SkCanvas, track: TrackObject) => void,
+  backend: 'gpu' | 'cpu' = 'gpu',
+): SkImage {
+  return runInDisposalScope((track) => {
+    const surface = track(createSurface(size, backend));
+    draw(surface.getCanvas(), track);
+    return readSurfaceImage(surface);
+  });
+}
+
+/** Draws all of `image` into `destination` with trilinear sampling, which does not alias. */
+export function drawScaledImage(
+  canvas: SkCanvas,
+  image: SkImage,
+  destination: SkRect,
+  paint?: SkPaint,
+): void {
+  'worklet';
+  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
+  canvas.drawImageRectOptions(
+    image,
+    source,
+    destination,
+    FilterMode.Linear,
+    MipmapMode.Linear,
+    paint,
+  );
+}
+
+export function getImageSize(image: SkImage): PixelSize {
+  return { widthPx: image.width(), heightPx: image.height() };
+}
+
+export function getImageSizeBytes(image: SkImage): number {
+  return image.width() * image.height() * BYTES_PER_PIXEL;
+}
+
+/** Scales `size` down, never up, so that its long edge is at most `maxEdgePx`. */
+export function limitLongEdge({ widthPx, heightPx }: PixelSize, maxEdgePx: number): PixelSize {
+  const scale = Math.min(1, maxEdgePx / Math.max(widthPx, heightPx));
+  return {
+    widthPx: Math.max(1, Math.round(widthPx * scale)),
+    heightPx: Math.max(1, Math.round(heightPx * scale)),
+  };
+}
+
+export function resizeImage(image: SkImage, size: PixelSize): SkImage {
+  const destination = { x: 0, y: 0, width: size.widthPx, height: size.heightPx };
+  return renderImage(size, (canvas) => drawScaledImage(canvas, image, destination));
+}
+
+/** Returns the pixels as rows of RGBA bytes that are not premultiplied. */
+export function readRgbaPixels(image: SkImage): Uint8Array {
+  const pixels = image.readPixels(0, 0, {
+    width: image.width(),
+    height: image.height(),
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Unpremul,
+  });
+  if (pixels === null) throw new Error('The pixels of the image are unreadable');
+  return pixels as Uint8Array;
+}
+
+/** Creates an image from rows of RGBA bytes that are not premultiplied. */
+export function createImageFromRgba(pixels: Uint8Array, { widthPx, heightPx }: PixelSize): SkImage {
+  const image = runInDisposalScope((track) =>
+    Skia.Image.MakeImage(
+      {
+        width: widthPx,
+        height: heightPx,
+        colorType: ColorType.RGBA_8888,
+        alphaType: AlphaType.Unpremul,
+      },
+      track(Skia.Data.fromBytes(pixels)),
+      widthPx * BYTES_PER_PIXEL,
+    ),
+  );
+  if (image === null) {
+    throw new RangeError(`${pixels.length} bytes are not a ${widthPx} × ${heightPx} RGBA image`);
+  }
+  return image;
+}
+
+export function encodePng(image: SkImage): Uint8Array {
+  return image.encodeToBytes(ImageFormat.PNG);
+}
+
+/** `quality` is 0 to 100. */
+export function encodeJpeg(image: SkImage, quality: number): Uint8Array {
+  return image.encodeToBytes(ImageFormat.JPEG, quality);
+}

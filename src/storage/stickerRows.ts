@@ -1,0 +1,44 @@
+import type { Sticker } from '../domain/sticker';
+import { selectJsonRows } from './sql';
+import type { DatabaseReader, Transaction } from './transaction';
+
+const SELECT_STICKERS = `
+  SELECT json_object(
+    'id', id, 'name', name, 'imagePath', imagePath, 'thumbPath', thumbPath,
+    'width', width, 'height', height, 'shop', shop, 'acquiredOn', acquiredOn, 'memo', memo,
+    'tags', json(tags), 'source', source, 'importSha256', importSha256,
+    'createdAt', createdAt, 'updatedAt', updatedAt
+  ) AS json
+  FROM stickers`;
+
+/** Returns all stickers, newest first. */
+export function selectAllStickers(reader: DatabaseReader): Promise<Sticker[]> {
+  return selectJsonRows(reader, `${SELECT_STICKERS} ORDER BY createdAt DESC, rowid DESC`);
+}
+
+export function selectStickers(reader: DatabaseReader, stickerIds: string[]): Promise<Sticker[]> {
+  return selectJsonRows(reader, `${SELECT_STICKERS} WHERE id IN (SELECT value FROM json_each(?))`, [
+    JSON.stringify(stickerIds),
+  ]);
+}
+
+/** Inserts `stickers`. Of a sticker that exists, only the details and `updatedAt` are replaced. */
+export function upsertStickers(transaction: Transaction, stickers: Sticker[]): Promise<void> {
+  // SQLite's grammar requires a WHERE clause between SELECT and ON CONFLICT.
+  return transaction.runStatement(
+    `INSERT INTO stickers (
+       id, name, imagePath, thumbPath, width, height, shop, acquiredOn, memo, tags, source,
+       importSha256, createdAt, updatedAt
+     )
+     SELECT
+       value ->> 'id', value ->> 'name', value ->> 'imagePath', value ->> 'thumbPath',
+       value ->> 'width', value ->> 'height', value ->> 'shop', value ->> 'acquiredOn',
+       value ->> 'memo', value -> 'tags', value ->> 'source', value ->> 'importSha256',
+       value ->> 'createdAt', value ->> 'updatedAt'
+     FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET
+       name = excluded.name, shop = excluded.shop, acquiredOn = excluded.acquiredOn,
+       memo = excluded.memo, tags = excluded.tags, updatedAt = excluded.updatedAt`,
+    [JSON.stringify(stickers)],
+  );
+}

@@ -1,0 +1,19 @@
+export const LANGUAGES = ['en', 'ja'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export interface Settings {
+  analyticsEnabled: boolean;
+  widgetBoardId: string | null;
+  language: Language | 'system';
+  /** If false, exchange files are written with an empty `shop` and `memo`. */
+  exchangeIncludesDetails: boolean;
+  lastBackupAt: string | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  analyticsEnabled: true,
+  widgetBoardId: null,
+  language: 'system',
+  exchangeIncludesDetails: true,
+  lastBackupAt: null,
+};

@@ -1,0 +1,35 @@
+export interface FileEntry {
+  name: string;
+  sizeBytes: number;
+}
+
+/**
+ * File access by URI. Methods that write create missing parent directories, replace an existing
+ * destination, are not atomic, and reject if the write fails.
+ */
+export interface FileStore {
+  /** Resolves a path in persistent storage. The result changes between installs; never store it. */
+  getDocumentUri(relativePath: string): string;
+  /** Resolves a path in the cache, which the system may clear while the app is not running. */
+  getCacheUri(relativePath: string): string;
+  readBytes(uri: string): Promise<Uint8Array>;
+  /** Decodes the file as UTF-8. */
+  readText(uri: string): Promise<string>;
+  /** Reads a bundled file, given the value of its `import`. */
+  readAsset(asset: number): Promise<Uint8Array>;
+  /** Writes bytes, or a string as UTF-8. */
+  writeFile(uri: string, content: Uint8Array | string): Promise<void>;
+  copyFile(sourceUri: string, destinationUri: string): Promise<void>;
+  moveFile(sourceUri: string, destinationUri: string): Promise<void>;
+  /** Resolves also if the file does not exist. */
+  deleteFile(uri: string): Promise<void>;
+  /** Deletes recursively. Resolves also if the directory does not exist. */
+  deleteDirectory(uri: string): Promise<void>;
+  /** Lists the files directly inside a directory; empty if it does not exist. */
+  listFiles(directoryUri: string): Promise<FileEntry[]>;
+  /** Returns the size in bytes, or null if the file does not exist. */
+  getFileSize(uri: string): Promise<number | null>;
+  /** Returns the lowercase hexadecimal digest, computed without reading the file into JavaScript. */
+  computeSha256(uri: string): Promise<string>;
+  getAvailableBytes(): Promise<number>;
+}

@@ -1,0 +1,14 @@
+import { configure } from '@testing-library/react-native';
+import { configureGlobal } from 'fast-check';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual<object>('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+
+// Cutouts and renders run on the CPU here, and take seconds on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
+configureGlobal({ seed: 1 });

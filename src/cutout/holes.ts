@@ -1,0 +1,74 @@
+import { partition } from 'es-toolkit';
+
+import { fillComponents, findComponents, type Component } from './components';
+import type { Grid, LogitMap } from './logitMap';
+import type { PixelRegion } from './pixels';
+
+const FILLED_LOGIT = 4;
+/** Smaller holes are noise in the mask. */
+const MIN_HOLE_AREA_RATIO = 0.0004;
+const MAX_SAMPLE_COUNT = 2000;
+const MIN_SURFACE_COLOR_SHARE = 0.002;
+const MIN_MATCHING_SHARE = 0.7;
+
+function touchesBorder(component: Component, { columnCount, rowCount }: Grid): boolean {
+  return component.some(
+    (index) =>
+      index < columnCount ||
+      index >= (rowCount - 1) * columnCount ||
+      index % columnCount === 0 ||
+      index % columnCount === columnCount - 1,
+  );
+}
+
+/** Returns the colours of a sample of the cells of `component`, at 3 bits a channel. */
+function sampleColorBins(
+  component: Component,
+  grid: Grid,
+  stride: number,
+  pixels: PixelRegion,
+): number[] {
+  const { columnCount, rowCount } = grid;
+  const { region, rgba } = pixels;
+  const bins: number[] = [];
+  for (let position = 0; position < component.length; position += stride) {
+    const index = component[position];
+    const x = Math.floor((((index % columnCount) + 0.5) * region.width) / columnCount);
+    const y = Math.floor(((Math.floor(index / columnCount) + 0.5) * region.height) / rowCount);
+    const offset = (y * region.width + x) * 4;
+    bins.push(
+      ((rgba[offset] >> 5) << 6) | ((rgba[offset + 1] >> 5) << 3) | (rgba[offset + 2] >> 5),
+    );
+  }
+  return bins;
+}
+
+/**
+ * Fills each enclosed hole of `map` unless it has the colours of the surface around the subject.
+ * `pixels` must cover the same region as `map`.
+ */
+export function fillFalseHoles(map: LogitMap, pixels: PixelRegion): LogitMap {
+  const [surfaces, holes] = partition(findComponents(map, 'background'), (component) =>
+    touchesBorder(component, map),
+  );
+  if (holes.length === 0) return map;
+
+  const surfaceStride = Math.ceil(map.logits.length / MAX_SAMPLE_COUNT);
+  const surfaceBins = surfaces.flatMap((surface) =>
+    sampleColorBins(surface, map, surfaceStride, pixels),
+  );
+  const histogram = new Float32Array(512);
+  for (const bin of surfaceBins) histogram[bin] += 1 / surfaceBins.length;
+
+  const showsSurface = (hole: Component) => {
+    if (hole.length < MIN_HOLE_AREA_RATIO * map.logits.length) return false;
+    const bins = sampleColorBins(hole, map, Math.ceil(hole.length / MAX_SAMPLE_COUNT), pixels);
+    const matchingBins = bins.filter((bin) => histogram[bin] >= MIN_SURFACE_COLOR_SHARE);
+    return matchingBins.length >= MIN_MATCHING_SHARE * bins.length;
+  };
+  return fillComponents(
+    map,
+    holes.filter((hole) => !showsSurface(hole)),
+    FILLED_LOGIT,
+  );
+}

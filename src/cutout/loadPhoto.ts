@@ -1,0 +1,66 @@
+import { attempt, noop } from 'es-toolkit';
+import type { SkImage } from 'react-native-skia';
+
+import { decodeImage } from '../rendering/skiaImage';
+import { MAX_PHOTO_EDGE_PX } from '../services/photos';
+import type { Services } from '../services/services';
+import { getImageFrame, readSquashedRegion } from './pixels';
+import { isTruncatedImage } from './truncatedImage';
+
+const MIN_PHOTO_EDGE_PX = 16;
+const ALPHA_PROBE_SIZE_PX = 64;
+const MAX_TRANSPARENT_ALPHA = 16;
+/** Above the share that the rounded corners of a screenshot take. */
+const MIN_TRANSPARENT_SHARE = 0.005;
+
+/** A normalised photo. Its owner passes it to `releasePhoto` once nothing draws it. */
+export interface Photo {
+  /** A temporary file with the same pixels as `image`. */
+  uri: string;
+  image: SkImage;
+}
+
+export type LoadPhotoResult =
+  | { status: 'loaded'; photo: Photo }
+  /** The file is empty, truncated, corrupt or not an image. */
+  | { status: 'unreadable' }
+  | { status: 'tooSmall' };
+
+/** Normalises and decodes the file at `sourceUri`. Rejects if reading or writing a file fails. */
+export async function loadPhoto(
+  services: Pick<Services, 'files' | 'photoNormalizer'>,
+  sourceUri: string,
+): Promise<LoadPhotoResult> {
+  const { files, photoNormalizer } = services;
+  if (isTruncatedImage(await files.readBytes(sourceUri))) return { status: 'unreadable' };
+  const normalized = await photoNormalizer.normalizePhoto(sourceUri, MAX_PHOTO_EDGE_PX);
+  if (normalized.status === 'unreadable') return normalized;
+
+  const { uri, widthPx, heightPx } = normalized.photo;
+  if (Math.min(widthPx, heightPx) < MIN_PHOTO_EDGE_PX) {
+    await files.deleteFile(uri);
+    return { status: 'tooSmall' };
+  }
+  const bytes = await files.readBytes(uri);
+  const [, image] = attempt(() => decodeImage(bytes));
+  if (image === null) {
+    await files.deleteFile(uri);
+    return { status: 'unreadable' };
+  }
+  return { status: 'loaded', photo: { uri, image } };
+}
+
+/** Frees the pixels and the file of `photo`. Abort any segmentation of it first. */
+export function releasePhoto({ files }: Pick<Services, 'files'>, photo: Photo): void {
+  photo.image.dispose();
+  // The file is in the cache, which the system clears if the deletion fails.
+  files.deleteFile(photo.uri).catch(noop);
+}
+
+export function hasTransparentBackground({ image }: Photo): boolean {
+  const rgba = readSquashedRegion(image, getImageFrame(image), ALPHA_PROBE_SIZE_PX);
+  const transparentAlphas = rgba.filter(
+    (value, offset) => offset % 4 === 3 && value <= MAX_TRANSPARENT_ALPHA,
+  );
+  return transparentAlphas.length >= MIN_TRANSPARENT_SHARE * ALPHA_PROBE_SIZE_PX ** 2;
+}

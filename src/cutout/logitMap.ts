@@ -1,0 +1,73 @@
+import type { Rect } from './rect';
+
+/** Cells in row-major order that divide `region`, a rectangle in photo pixels. */
+export interface Grid {
+  region: Rect;
+  columnCount: number;
+  rowCount: number;
+}
+
+/** A soft mask: one logit per cell, above 0 on a subject. */
+export interface LogitMap extends Grid {
+  logits: Float32Array;
+}
+
+/** Returns the geometric mean of a cell's width and height, in photo pixels. */
+export function getCellSizePx({ region, columnCount, rowCount }: Grid): number {
+  return Math.sqrt((region.width * region.height) / (columnCount * rowCount));
+}
+
+/** Returns a function that interpolates `map` bilinearly at a position in photo pixels. */
+export function createLogitSampler(map: LogitMap): (x: number, y: number) => number {
+  const { logits, columnCount, rowCount } = map;
+  const { x: left, y: top, width, height } = map.region;
+  const columnsPerPx = columnCount / width;
+  const rowsPerPx = rowCount / height;
+  const maxColumn = columnCount - 1.001;
+  const maxRow = rowCount - 1.001;
+  return (x, y) => {
+    let column = (x - left) * columnsPerPx - 0.5;
+    let row = (y - top) * rowsPerPx - 0.5;
+    column = column < 0 ? 0 : column > maxColumn ? maxColumn : column;
+    row = row < 0 ? 0 : row > maxRow ? maxRow : row;
+    const upper = (row | 0) * columnCount + (column | 0);
+    const lower = upper + columnCount;
+    const weightX = column % 1;
+    const upperLogit = logits[upper] + (logits[upper + 1] - logits[upper]) * weightX;
+    const lowerLogit = logits[lower] + (logits[lower + 1] - logits[lower]) * weightX;
+    return upperLogit + (lowerLogit - upperLogit) * (row % 1);
+  };
+}
+
+/** Returns the logits of `map` at the centres of the cells of `grid`. */
+export function resampleLogits(map: LogitMap, grid: Grid): Float32Array {
+  const { region, columnCount, rowCount } = grid;
+  const sampleLogit = createLogitSampler(map);
+  const cellWidth = region.width / columnCount;
+  const logits = new Float32Array(columnCount * rowCount);
+  for (let row = 0, index = 0; row < rowCount; row++) {
+    const y = region.y + ((row + 0.5) * region.height) / rowCount;
+    for (let column = 0; column < columnCount; column++) {
+      logits[index++] = sampleLogit(region.x + (column + 0.5) * cellWidth, y);
+    }
+  }
+  return logits;
+}
+
+/** Joins maps of equal size that adjoin in one row or one column into a map of `region`. */
+export function joinLogitMaps(tiles: LogitMap[], region: Rect): LogitMap {
+  const tile = tiles[0];
+  const isRow = region.width > region.height;
+  const columnCount = tile.columnCount * (isRow ? tiles.length : 1);
+  const rowCount = tile.rowCount * (isRow ? 1 : tiles.length);
+  const logits = new Float32Array(columnCount * rowCount);
+  tiles.forEach((source, tileIndex) => {
+    const tileOffset = tileIndex * (isRow ? tile.columnCount : tile.logits.length);
+    for (let row = 0; row < tile.rowCount; row++) {
+      const start = row * tile.columnCount;
+      const rowLogits = source.logits.subarray(start, start + tile.columnCount);
+      logits.set(rowLogits, tileOffset + row * columnCount);
+    }
+  });
+  return { region, columnCount, rowCount, logits };
+}

@@ -1,0 +1,51 @@
+import { clamp } from 'es-toolkit';
+
+import type { Point, Size } from '../domain/placementGeometry';
+
+export type Rect = Point & Size;
+
+/** Returns the smallest rectangle that contains `points`, which must not be empty. */
+export function getPointBounds(points: Point[]): Rect {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    left = Math.min(left, x);
+    top = Math.min(top, y);
+    right = Math.max(right, x);
+    bottom = Math.max(bottom, y);
+  }
+  return { x: left, y: top, width: right - left, height: bottom - top };
+}
+
+export function uniteRects(rects: Rect[]): Rect {
+  return getPointBounds(
+    rects.flatMap((rect) => [rect, { x: rect.x + rect.width, y: rect.y + rect.height }]),
+  );
+}
+
+/** Moves every side of `rect` outward by `padding`. */
+export function padRect({ x, y, width, height }: Rect, padding: number): Rect {
+  return {
+    x: x - padding,
+    y: y - padding,
+    width: width + 2 * padding,
+    height: height + 2 * padding,
+  };
+}
+
+/** Returns the whole pixels of `frame` that `rect` touches; empty if it lies outside `frame`. */
+export function clipToPixels(rect: Rect, frame: Rect): Rect {
+  const clampX = (x: number) => clamp(x, frame.x, frame.x + frame.width);
+  const clampY = (y: number) => clamp(y, frame.y, frame.y + frame.height);
+  const x = clampX(Math.floor(rect.x));
+  const y = clampY(Math.floor(rect.y));
+  return {
+    x,
+    y,
+    width: clampX(Math.ceil(rect.x + rect.width)) - x,
+    height: clampY(Math.ceil(rect.y + rect.height)) - y,
+  };
+}
+
+export function getRectArea({ width, height }: Size): number {
+  return width * height;
+}

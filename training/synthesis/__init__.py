@@ -1,0 +1,1 @@
+"""Synthetic sticker photos: composition.py draws scenes and camera.py photographs them."""

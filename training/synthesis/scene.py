@@ -1,0 +1,78 @@
+"""The canvas on which distractors and stickers are drawn, with their contact shadows."""
+
+import math
+import random
+from random import choice, uniform
+
+import cv2
+import numpy as np
+
+from .assets import Assets
+from .images import (
+    SCENE_SHAPE,
+    SCENE_SIZE,
+    FloatImage,
+    blend_images,
+    blur_image,
+    scale_brightness,
+    translate_image,
+)
+from .sampling import sample_boolean, sample_point, sample_white
+from .textures import create_noise
+
+
+class Scene:
+    """An image and its sticker coverage (mask), drawn back to front."""
+
+    def __init__(self, assets: Assets, surface: FloatImage, is_photographed: bool = True) -> None:
+        self.assets, self.image, self.is_photographed = assets, surface, is_photographed
+        self.mask = np.zeros(SCENE_SHAPE, np.float32)
+        self.light_angle = uniform(0, 2 * math.pi)
+        # Anisotropic scale caused by resizing a non-square photo to a square input.
+        aspect_ratio = choice([1, 4 / 3, 4 / 3, 4 / 3, 1.5, 16 / 9, uniform(1, 2)])
+        self.axis_scale = np.array(random.sample([1, 1 / aspect_ratio], 2))
+        self.placement_center, self.placement_radius = sample_point(0), SCENE_SIZE * 0.46
+
+    def cast_shadow(
+        self, image: FloatImage, alpha: FloatImage, elevation: float, strength: float
+    ) -> FloatImage:
+        offset = elevation * np.array([math.cos(self.light_angle), math.sin(self.light_angle)])
+        shadow = blur_image(translate_image(alpha, offset), 0.4 + elevation * uniform(0.2, 0.8))
+        variation = cv2.resize((0.8 + 0.3 * create_noise(4, 4, 16)).clip(0.1, 1), alpha.shape[::-1])
+        return scale_brightness(image, 1 - strength * shadow * variation)
+
+    def draw_distractor(self, color: FloatImage, alpha: FloatImage, elevation: float) -> None:
+        alpha = alpha.clip(0, 1)
+        shadowed = self.cast_shadow(self.image, alpha, elevation, uniform(0.1, 0.7))
+        self.image = blend_images(shadowed, color, alpha)
+        self.mask *= 1 - alpha
+
+    def sample_transform(
+        self, sticker: FloatImage, extent: float, center: np.ndarray, angle: float
+    ) -> np.ndarray:
+        linear = cv2.getRotationMatrix2D((0, 0), angle, extent / max(sticker.shape))[:, :2]
+        linear = linear * self.axis_scale[:, None]
+        return np.c_[linear, center - linear @ np.array(sticker.shape[1::-1]) / 2]
+
+    def draw_sticker(self, sticker: FloatImage, transform: np.ndarray, elevation: float) -> None:
+        height, width = sticker.shape[:2]
+        corners = transform @ np.array([[0, width, 0, width], [0, 0, height, height], [1] * 4])
+        left, top = (corners.min(1) - 14).astype(np.int32).clip(0, SCENE_SIZE - 16)
+        minimum_end = (left + 16, top + 16)
+        right, bottom = (corners.max(1) + 14).astype(np.int32).clip(minimum_end, SCENE_SIZE)
+        region = np.s_[top:bottom, left:right]
+        transform = transform - [[0, 0, left], [0, 0, top]]
+        while abs(np.linalg.det(transform[:, :2])) < 0.16:
+            sticker, transform = cv2.pyrDown(sticker), transform * (2, 2, 1)
+        sticker = cv2.GaussianBlur(sticker, (3, 3), 0.7)
+        warped = cv2.warpAffine(sticker, transform, (right - left, bottom - top))
+        alpha = np.ascontiguousarray(warped[..., 3])
+        shadow_strength = uniform(0.02, 0.45) * self.is_photographed
+        image = self.cast_shadow(self.image[region], alpha, elevation, shadow_strength)
+        if self.is_photographed and sample_boolean(0.12):
+            # The exposed white paper core along the cut edge.
+            edge = translate_image(alpha, np.random.uniform(-1, 1, 2))
+            image = blend_images(image, sample_white(), edge * uniform(0.2, 0.9))
+        color = cv2.cvtColor(warped, cv2.COLOR_RGBA2RGB) * uniform(0.88, 1.03)
+        self.image[region] = scale_brightness(image, 1 - alpha) + color
+        self.mask[region] += alpha * (1 - self.mask[region])

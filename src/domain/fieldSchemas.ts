@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 
 import { MAX_BOARD_TITLE_LENGTH } from './board';
@@ -17,10 +19,19 @@ function createTextSchema(fieldName: string, maxLength: number) {
   );
 }
 
+const calendarDateSchema = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check(
+    (date) => isValid(parseISO(date)),
+    ({ input }) => `acquiredOn must be an existing date, got ${input}`,
+  ),
+);
+
 export const stickerDetailsSchema = v.object({
   name: createTextSchema('name', MAX_STICKER_NAME_LENGTH),
   shop: createTextSchema('shop', MAX_SHOP_LENGTH),
-  acquiredOn: v.nullable(v.pipe(v.string(), v.isoDate())),
+  acquiredOn: v.nullable(calendarDateSchema),
   memo: createTextSchema('memo', MAX_MEMO_LENGTH),
   tags: v.pipe(v.array(v.string()), v.transform(normalizeTags)),
 });

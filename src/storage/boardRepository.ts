@@ -125,8 +125,13 @@ export function deleteBoard(storage: Storage, boardId: string): Promise<void> {
     const board = await selectBoard(transaction, boardId);
     if (board === null) return;
     await transaction.runStatement('DELETE FROM boards WHERE id = ?', [boardId]);
-    for (const path of [board.background.photoPath, board.snapshotPath]) {
-      if (path !== null) transaction.deleteFileAfterCommit(path);
-    }
+    if (board.snapshotPath !== null) transaction.deleteFileAfterCommit(board.snapshotPath);
+
+    const { photoPath } = board.background;
+    if (photoPath === null) return;
+    const photoUsers = await selectBoardSummaries(transaction, 'backgroundPhotoPath = ?', [
+      photoPath,
+    ]);
+    if (photoUsers.length === 0) transaction.deleteFileAfterCommit(photoPath);
   });
 }

@@ -32,7 +32,7 @@ const PNG_CHUNK_OVERHEAD_BYTES = 12;
 const PNG_END_CHUNK_TYPE = 0x49454e44;
 
 /** Returns true for a PNG without its end chunk, which Skia would decode with blank rows. */
-function isTruncatedPng(bytes: Uint8Array): boolean {
+export function isTruncatedPng(bytes: Uint8Array): boolean {
   if (!PNG_SIGNATURE.every((value, index) => bytes[index] === value)) return false;
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   let offset = PNG_SIGNATURE.length;
@@ -106,15 +106,12 @@ export function drawScaledImage(
   paint?: SkPaint,
 ): void {
   'worklet';
-  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-  canvas.drawImageRectOptions(
-    image,
-    source,
-    destination,
-    FilterMode.Linear,
-    MipmapMode.Linear,
-    paint,
-  );
+  canvas.save();
+  canvas.translate(destination.x, destination.y);
+  canvas.scale(destination.width / image.width(), destination.height / image.height());
+  // drawImageRectOptions ignores mipmaps, because it constrains sampling to its source rectangle.
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint);
+  canvas.restore();
 }
 
 export function getImageSize(image: SkImage): PixelSize {

@@ -1,0 +1,80 @@
+import { once } from 'es-toolkit';
+import type { SkCanvas } from 'react-native-skia';
+
+import { hashText } from '../domain/random';
+import { THUMBNAIL_EDGE_PX, type Sticker } from '../domain/sticker';
+import type { FileStore } from '../services/fileStore';
+import { traceContours, type Contour } from './contours';
+import { runInDisposalScope } from './disposalScope';
+import { getStickerFrame, type Layer } from './layer';
+import { createFillPaint, createPolygonPath, createStrokePaint } from './paint';
+import { decodeImage, getImageSizeBytes, readRgbaPixels } from './skiaImage';
+
+export type StickerFiles = Pick<Sticker, 'id' | 'imagePath' | 'thumbPath' | 'width' | 'height'>;
+
+/** The decoded inputs of a styled sticker. */
+export interface StickerSource {
+  artwork: Layer;
+  /** Shape and colours are always analysed on the thumbnail, so that all sizes agree. */
+  thumbnail: Layer;
+  /** Returns the silhouette's contours in sticker units. They are traced on the first call. */
+  getContours: () => Contour[];
+  seed: number;
+  sizeBytes: number;
+  dispose: () => void;
+}
+
+export function traceLayerContours({ image, bounds }: Layer): Contour[] {
+  const unitsPerPixelX = bounds.width / image.width();
+  const unitsPerPixelY = bounds.height / image.height();
+  return traceContours(readRgbaPixels(image), image.width(), image.height()).map((contour) =>
+    contour.map(({ x, y }) => ({
+      x: bounds.x + x * unitsPerPixelX,
+      y: bounds.y + y * unitsPerPixelY,
+    })),
+  );
+}
+
+/** Returns the path of the smallest file that has `edgePx` pixels on its long edge, if any has. */
+export function selectArtworkPath(sticker: StickerFiles, edgePx: number): string {
+  return edgePx <= THUMBNAIL_EDGE_PX ? sticker.thumbPath : sticker.imagePath;
+}
+
+/** `artworkPath` is the sticker's `imagePath` or `thumbPath`. Rejects if a file is unreadable. */
+export async function loadStickerSource(
+  files: FileStore,
+  sticker: StickerFiles,
+  artworkPath: string,
+): Promise<StickerSource> {
+  const fileContents = await Promise.all(
+    [...new Set([sticker.thumbPath, artworkPath])].map((path) =>
+      files.readBytes(files.getDocumentUri(path)),
+    ),
+  );
+  const bounds = getStickerFrame(sticker);
+  const layers = fileContents.map((bytes) => ({ image: decodeImage(bytes), bounds }));
+  const [thumbnail, artwork = thumbnail] = layers;
+  return {
+    artwork,
+    thumbnail,
+    getContours: once(() => traceLayerContours(thumbnail)),
+    seed: hashText(sticker.id),
+    sizeBytes: layers.reduce((sum, { image }) => sum + getImageSizeBytes(image), 0),
+    dispose: () => layers.forEach(({ image }) => image.dispose()),
+  };
+}
+
+/** Fills the silhouette, grown by `offset` sticker units with round joins, if `offset` exceeds 0. */
+export function drawBacking(
+  canvas: SkCanvas,
+  source: StickerSource,
+  offset: number,
+  color: string,
+): void {
+  if (offset <= 0) return;
+  runInDisposalScope((track) => {
+    const path = createPolygonPath(source.getContours(), track);
+    canvas.drawPath(path, createFillPaint(color, track));
+    canvas.drawPath(path, createStrokePaint(color, 2 * offset, track));
+  });
+}

@@ -103,7 +103,7 @@ export function drawScaledImage(
   canvas: SkCanvas,
   image: SkImage,
   destination: SkRect,
-  paint?: SkPaint,
+  paint: SkPaint | null = null,
 ): void {
   'worklet';
   canvas.save();

@@ -1,0 +1,44 @@
+import { randomUUID } from 'expo-crypto';
+import { openPicker } from 'react-native-image-crop-picker';
+
+import type { PhotoPicker } from '../services/photos';
+import { getErrorCode } from './errorCode';
+import { convertPathToUri } from './filePath';
+import { fileStore } from './fileStore';
+
+export function createPhotoPicker(androidPackageName: string): PhotoPicker {
+  // On Android the library converts HEIC and WebP into this directory, which is never cleared.
+  const convertedPhotoDirectory = `/Android/data/${androidPackageName}/files/Pictures/`;
+
+  async function resolvePhotoUri(path: string): Promise<string> {
+    const uri = convertPathToUri(path);
+    if (!path.includes(convertedPhotoDirectory)) return uri;
+    const cacheUri = fileStore.getCacheUri(`picked-photos/${randomUUID()}.jpg`);
+    await fileStore.moveFile(uri, cacheUri);
+    return cacheUri;
+  }
+
+  return {
+    async pickPhotos(maxCount) {
+      try {
+        const paths = await pickPaths(maxCount);
+        // Android's fallback document picker ignores `maxFiles`.
+        const uris = await Promise.all(paths.map(resolvePhotoUri));
+        return { status: 'picked', uris: uris.slice(0, maxCount) };
+      } catch (error) {
+        const code = getErrorCode(error);
+        if (code === 'E_PICKER_CANCELLED') return { status: 'cancelled' };
+        return { status: code === 'E_NO_LIBRARY_PERMISSION' ? 'denied' : 'unreadable' };
+      }
+    },
+  };
+}
+
+/** Passes no cropping, size or quality option, because each converts a PNG to an opaque JPEG. */
+async function pickPaths(maxCount: number): Promise<string[]> {
+  const images =
+    maxCount === 1
+      ? [await openPicker({ mediaType: 'photo' })]
+      : await openPicker({ mediaType: 'photo', multiple: true, maxFiles: maxCount });
+  return images.map((image) => image.path);
+}

@@ -1,0 +1,75 @@
+import type { backup as english } from '../en/backup';
+
+export const backup: typeof english = {
+  title: 'バックアップ',
+  backUp: 'バックアップ',
+  restore: '復元',
+  boardCount_one: 'ボード{{count}}枚',
+  boardCount_other: 'ボード{{count}}枚',
+  copyTitle: '{{title}}（復元）',
+  cancelled: 'キャンセルしました。変更はありません。',
+  overview: {
+    title: 'まるごと保存',
+    message: 'ステッカーとボードを1つのファイルにまとめます。機種変更にも使えます。',
+    emptyTitle: 'コレクションを移す',
+    emptyMessage: '前の端末でバックアップし、そのファイルをこの端末で復元してください。',
+    lastBackup: '前回の保存',
+    never: 'まだありません',
+    restoreTitle: '復元しても何も消えません',
+    restoreNote: '足りないものを追加し、新しい編集を残します。',
+  },
+  progress: {
+    backup: 'バックアップ中',
+    restore: '復元中',
+    message: '終わるまでアプリを開いたままにしてください。',
+    percent: '{{percent}}%',
+  },
+  saved: {
+    title: '保存しました',
+    message: 'ファイルはクラウドやパソコンなど、この端末以外の場所に保管してください。',
+    fileSize: 'ファイルサイズ',
+  },
+  notSaved: {
+    title: '保存されていません',
+    message: '共有シートが開いたら、ファイルの保存先を選んでください。',
+  },
+  restored: {
+    title: '復元しました',
+    message: 'この端末にあったものは、すべて残っています。',
+    unchangedTitle: 'すでに最新です',
+    unchangedMessage: 'このバックアップの内容は、すべてこの端末にあります。',
+    addedStickerCount: '追加したステッカー',
+    updatedStickerCount: '更新したステッカー',
+    addedBoardCount: '追加したボード',
+    copiedBoardCount: 'コピーとして追加したボード',
+  },
+  failure: {
+    chooseAnother: '別のファイルを選ぶ',
+    unchanged: 'コレクションに変更はありません。',
+    unreadableArchive: {
+      title: 'ファイルを開けません',
+      message:
+        '途中で切れているか、ZIP形式のバックアップではありません。もう一度ダウンロードしてください。',
+    },
+    notBackup: {
+      title: '別の種類のファイルです',
+      message: '名前が「sticker-board-backup」で始まるファイルを選んでください。',
+    },
+    newerVersion: {
+      title: 'アプリの更新が必要です',
+      message: '新しいバージョンで作られたバックアップです。更新してから復元してください。',
+    },
+    damaged: {
+      title: 'ファイルが壊れています',
+      message: '一部が欠けているか、書き換えられています。別のコピーをお試しください。',
+    },
+    missingImage: {
+      title: '画像が見つかりません',
+      message: '画像が表示されないステッカーやボードを削除してから、もう一度お試しください。',
+    },
+    notEnoughStorage: {
+      title: '空き容量が足りません',
+      message: 'コレクションの約2倍の空き容量が必要です。空きを増やしてからお試しください。',
+    },
+  },
+};

@@ -1,0 +1,3 @@
+import type { boardExport as english } from '../en/boardExport';
+
+export const boardExport: typeof english = {};

@@ -1,0 +1,3 @@
+import type { paywall as english } from '../en/paywall';
+
+export const paywall: typeof english = {};

@@ -1,0 +1,3 @@
+import type { style as english } from '../en/style';
+
+export const style: typeof english = {};

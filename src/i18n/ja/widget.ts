@@ -1,0 +1,3 @@
+import type { widget as english } from '../en/widget';
+
+export const widget: typeof english = {};

@@ -1,0 +1,23 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import type { ColorName } from './theme';
+import { getMaxFontScale, useTextStyle, type TextVariant } from './typography';
+import { useTheme } from './useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  const textStyle = useTextStyle(variant);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[textStyle, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      {...props}
+    />
+  );
+}

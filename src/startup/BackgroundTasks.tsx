@@ -1,0 +1,7 @@
+import { useLanguageSync } from './useLanguageSync';
+
+/** Hosts the hooks that run for as long as the collection is open. */
+export function BackgroundTasks() {
+  useLanguageSync();
+  return null;
+}

@@ -1,0 +1,50 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { createQueryClient } from '../queries/queryClient';
+import { StorageContext } from '../queries/useStorage';
+import { useServices } from '../services/useServices';
+import { openStorage, type OpenStorageResult } from '../storage/openStorage';
+import { BackgroundTasks } from './BackgroundTasks';
+import { FailureScreen } from './FailureScreen';
+
+/** Opens the collection behind the splash screen, and shows `children` or the reason it cannot. */
+export function CollectionProvider({ children }: { children: ReactNode }) {
+  const services = useServices();
+  const [queryClient] = useState(createQueryClient);
+  const [result, setResult] = useState<OpenStorageResult | null>(null);
+  const [attemptCount, setAttemptCount] = useState(1);
+
+  useEffect(() => {
+    void openStorage(services).then(setResult);
+  }, [services, attemptCount]);
+
+  useEffect(() => {
+    if (result !== null) SplashScreen.hide();
+  }, [result]);
+
+  if (result === null) return null;
+  if (result.status !== 'opened') {
+    return (
+      <FailureScreen cause={result.status} onRetry={() => setAttemptCount(attemptCount + 1)} />
+    );
+  }
+  return (
+    <StorageContext value={result.storage}>
+      <QueryClientProvider client={queryClient}>
+        <ErrorBoundary
+          onError={(error) => services.adsAndAnalytics.reportCrash(error)}
+          onReset={() => void queryClient.resetQueries()}
+          fallbackRender={({ resetErrorBoundary }) => (
+            <FailureScreen cause="crash" onRetry={() => resetErrorBoundary()} />
+          )}
+        >
+          <BackgroundTasks />
+          {children}
+        </ErrorBoundary>
+      </QueryClientProvider>
+    </StorageContext>
+  );
+}

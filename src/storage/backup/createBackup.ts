@@ -29,7 +29,6 @@ export interface CreatedBackup {
   createdAt: string;
   sizeBytes: number;
   stickerCount: number;
-  boardCount: number;
   /** Deletes the archive. Otherwise it stays in the cache until the next launch. */
   delete(): Promise<void>;
 }
@@ -46,7 +45,7 @@ export async function createBackup(
   const output = createTemporaryDirectory(storage);
   const uri = output.getFileUri(`sticker-board-backup-${lightFormat(now, 'yyyy-MM-dd')}.zip`);
   try {
-    const { paths, ...counts } = await stageCollection(
+    const { paths, stickerCount } = await stageCollection(
       storage,
       staging,
       createSubtask(task, 0, 0.3),
@@ -55,7 +54,7 @@ export async function createBackup(
     await archiver.createArchive(staging.uri, uri, createSubtask(task, 0.6, 1));
     throwIfCancelled(task);
     const sizeBytes = await getExistingFileSize(storage.files, uri);
-    return { uri, createdAt, sizeBytes, ...counts, delete: () => output.delete() };
+    return { uri, createdAt, sizeBytes, stickerCount, delete: () => output.delete() };
   } catch (error) {
     await output.delete();
     throw toBackupError(error, task);
@@ -89,7 +88,6 @@ function stageCollection(storage: Storage, staging: TemporaryDirectory, task: Ba
     return {
       paths: [COLLECTION_PATH, ...imagePaths],
       stickerCount: collection.stickers.length,
-      boardCount: collection.boards.length,
     };
   });
 }

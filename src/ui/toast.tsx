@@ -33,7 +33,7 @@ export function ToastHost() {
   return <Toaster position="bottom-center" duration={TOAST_DURATION_MS} offset={offset} />;
 }
 
-function Toast({ message, icon: ToastIcon, action }: ToastContent) {
+export function Toast({ message, icon: ToastIcon, action }: ToastContent) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (

@@ -80,3 +80,17 @@ export function zoomViewport(
   const limitedZoom = clampNumber(zoom, MIN_ZOOM, MAX_ZOOM);
   return constrainViewport(alignViewport(boardPoint, screenPoint, limitedZoom), layout);
 }
+
+/** Returns the part of the stage that the board covers, in screen points. */
+export function getVisibleBoardRect({ stage, boardSize }: BoardLayout, viewport: Viewport): Rect {
+  'worklet';
+  const end = projectToScreen({ x: boardSize.width, y: boardSize.height }, viewport);
+  const x = Math.max(stage.x, viewport.x);
+  const y = Math.max(stage.y, viewport.y);
+  return {
+    x,
+    y,
+    width: Math.min(stage.x + stage.width, end.x) - x,
+    height: Math.min(stage.y + stage.height, end.y) - y,
+  };
+}

@@ -1,3 +1,49 @@
 import type { editor as english } from '../en/editor';
 
-export const editor: typeof english = {};
+export const editor: typeof english = {
+  export: '書き出す',
+  saveStatus: { saved: '保存済み', saving: '保存中…', reverted: '直前の変更を戻しました' },
+  addSticker: 'ステッカー追加',
+  capture: '撮影',
+  background: '背景',
+  autoArrange: '自動で並べる',
+  style: 'スタイル',
+  forward: '前面へ',
+  backward: '背面へ',
+  lock: 'ロック',
+  unlock: 'ロック解除',
+  lockedNotice: '{{name}}はロック中です',
+  stickerAdded: '{{name}}を追加しました',
+  boardFull: 'このボードはいっぱいです。貼れるのは{{maxPlacementCount}}枚までです。',
+  zoomIn: 'ズーム{{percent}}%、拡大する',
+  zoomToFit: 'ズーム{{percent}}%、全体を表示する',
+  emptyBoard: {
+    title: 'まっさらなページ',
+    message: 'ステッカーを追加して、指で動かしたり回したりしてみましょう。',
+  },
+  missingBoard: {
+    title: 'ボードが見つかりません',
+    message: 'このボードは削除されています。ステッカーはライブラリに残っています。',
+    action: 'ボード一覧へ',
+  },
+  placement: {
+    lockedLabel: '{{name}}、ロック中',
+    value: '左から{{x}}%、上から{{y}}%、大きさ{{scale}}%、角度{{rotation}}°',
+    actions: {
+      activate: '選択',
+      moveLeft: '左へ移動',
+      moveRight: '右へ移動',
+      moveUp: '上へ移動',
+      moveDown: '下へ移動',
+      rotateLeft: '左に回転',
+      rotateRight: '右に回転',
+      enlarge: '大きくする',
+      shrink: '小さくする',
+      bringForward: '前面へ移動',
+      sendBackward: '背面へ移動',
+      lock: 'ロック',
+      unlock: 'ロック解除',
+      delete: '削除',
+    },
+  },
+};

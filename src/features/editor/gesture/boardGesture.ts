@@ -1,11 +1,16 @@
-import type { PlacementTransform } from './placement';
-import type { Point } from './placementGeometry';
+import type { PlacementTransform } from '../../../domain/placement';
+import type { Point } from '../../../domain/placementGeometry';
 import { computeGestureTransform } from './placementGesture';
-import type { Handle, SizedPlacement } from './selectionFrame';
-import { NO_GUIDES, type Guides } from './snapping';
-import { getTouchMotion } from './touchMotion';
+import type { Handle, SizedPlacement } from '../../../domain/selectionFrame';
+import { NO_GUIDES, type Guides } from '../../../domain/snapping';
+import { getTouchMotion } from '../../../domain/touchMotion';
 import { findTouchedSelection, findTouchTarget, type TouchContext } from './touchTarget';
-import { projectToBoard, zoomViewport, type BoardLayout, type Viewport } from './viewport';
+import {
+  projectToBoard,
+  zoomViewport,
+  type BoardLayout,
+  type Viewport,
+} from '../../../domain/viewport';
 
 /** A touch that moves less than this is a tap. */
 const TAP_SLOP_PT = 5;

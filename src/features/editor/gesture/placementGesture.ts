@@ -1,11 +1,15 @@
-import { clampNumber } from './clampNumber';
-import { MAX_PLACEMENT_SCALE, MIN_PLACEMENT_SCALE, type PlacementTransform } from './placement';
-import { rotateVector, type Point, type Size } from './placementGeometry';
-import { constrainTransform } from './placementTransform';
-import type { Handle } from './selectionFrame';
-import { snapTransform, type Guides } from './snapping';
-import { getPivotMotion, getTouchMotion, type Motion } from './touchMotion';
-import { projectToBoard, type Viewport } from './viewport';
+import { clampNumber } from '../../../domain/clampNumber';
+import {
+  MAX_PLACEMENT_SCALE,
+  MIN_PLACEMENT_SCALE,
+  type PlacementTransform,
+} from '../../../domain/placement';
+import { rotateVector, type Point, type Size } from '../../../domain/placementGeometry';
+import { constrainTransform } from '../../../domain/placementTransform';
+import type { Handle } from '../../../domain/selectionFrame';
+import { snapTransform, type Guides } from '../../../domain/snapping';
+import { getPivotMotion, getTouchMotion, type Motion } from '../../../domain/touchMotion';
+import { projectToBoard, type Viewport } from '../../../domain/viewport';
 
 export interface TransformInput {
   /** A touch on the sticker itself acts as the `move` handle. */

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { buildPlacement } from '../../test/builders';
-import { screenPointArbitrary } from '../../test/placementArbitraries';
+import { buildPlacement } from '../../../../test/builders';
+import { screenPointArbitrary } from '../../../../test/placementArbitraries';
 import { addTouch, moveTouches, removeTouches, type BoardGesture } from './boardGesture';
-import type { Placement } from './placement';
+import type { Placement } from '../../../domain/placement';
 import type { TouchContext } from './touchTarget';
-import { createBoardLayout } from './viewport';
+import { createBoardLayout } from '../../../domain/viewport';
 
 /** A 300 × 400 board at the screen's origin, with a 100 pt sticker centred at (90, 120). */
 function buildContext(overrides: Partial<TouchContext> = {}, placement: Partial<Placement> = {}) {
@@ -14,7 +14,7 @@ function buildContext(overrides: Partial<TouchContext> = {}, placement: Partial<
     layout: createBoardLayout({ x: 0, y: 0, width: 300, height: 400 }, 3 / 4),
     viewport: { x: 0, y: 0, zoom: 1 },
     placements: [{ ...buildPlacement({ id: 'a', x: 0.3, y: 0.3, ...placement }), stickerSize }],
-    masks: {},
+    stickers: {},
     selectedId: null,
     ...overrides,
   };

@@ -1,0 +1,56 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '../../../ui/Button';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import { useTheme } from '../../../ui/useTheme';
+import { HEADER_HEIGHT } from '../editorLayout';
+import { selectHasUnsavedChanges, type EditorState, type EditorStore } from '../state/editorStore';
+
+function selectSaveStatus(state: EditorState) {
+  if (state.isReverted) return 'reverted';
+  return selectHasUnsavedChanges(state) ? 'saving' : 'saved';
+}
+
+function SaveStatus({ store }: { store: EditorStore }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const status = useStore(store, selectSaveStatus);
+  return (
+    <View style={styles.status}>
+      {status === 'saved' && <CheckIcon size={12} weight="bold" color={colors.textSecondary} />}
+      <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {t(`editor.saveStatus.${status}`)}
+      </Text>
+    </View>
+  );
+}
+
+interface EditorHeaderProps {
+  store: EditorStore;
+  title: string;
+  onExport: () => void;
+}
+
+export function EditorHeader({ store, title, onExport }: EditorHeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <ScreenHeader
+        title={title}
+        subtitle={<SaveStatus store={store} />}
+        buttonFill="surface"
+        trailing={<Button isCompact label={t('editor.export')} onPress={onExport} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { height: HEADER_HEIGHT, justifyContent: 'center' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

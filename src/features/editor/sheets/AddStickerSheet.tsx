@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { StickerImage } from '../../../components/StickerImage';
+import { MAX_PLACEMENT_COUNT } from '../../../domain/placement';
+import type { Sticker } from '../../../domain/sticker';
+import { getStickerLabel } from '../../../i18n/formatting';
+import { useServices } from '../../../services/useServices';
+import { playHaptic } from '../../../ui/haptics';
+import { Sheet } from '../../../ui/Sheet';
+import { Touchable } from '../../../ui/Touchable';
+import { useErrorToast } from '../../../ui/useErrorToast';
+import type { EditorStore } from '../state/editorStore';
+
+interface AddStickerSheetProps {
+  isOpen: boolean;
+  store: EditorStore;
+  stickers: Sticker[];
+  height: number;
+  onClose: () => void;
+}
+
+/** Stays open, so that several stickers can be added in a row. */
+export function AddStickerSheet({
+  isOpen,
+  store,
+  stickers,
+  height,
+  onClose,
+}: AddStickerSheetProps) {
+  const { t, i18n } = useTranslation();
+  const { createId, files } = useServices();
+  const { showError } = useErrorToast();
+
+  const addSticker = (sticker: Sticker) => {
+    if (store.getState().addSticker(sticker.id, createId()) === 'boardFull') {
+      showError(t('editor.boardFull', { maxPlacementCount: MAX_PLACEMENT_COUNT }));
+      return;
+    }
+    playHaptic('lightImpact');
+    const name = getStickerLabel(sticker, t, i18n.language);
+    AccessibilityInfo.announceForAccessibility(t('editor.stickerAdded', { name }));
+  };
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('editor.addSticker')}
+      closeAction="done"
+      hasScrim={false}
+      height={height}
+    >
+      <View style={{ flexDirection: 'row', flexWrap: 'wrap' }}>
+        {stickers.map((sticker) => (
+          <Touchable
+            key={sticker.id}
+            label={getStickerLabel(sticker, t, i18n.language)}
+            onPress={() => addSticker(sticker)}
+          >
+            <StickerImage
+              uri={files.getDocumentUri(sticker.thumbPath)}
+              style={{ width: 64, height: 64 }}
+            />
+          </Touchable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}

@@ -88,3 +88,29 @@ export function getWindingNumber(contour: Contour, { x, y }: Point): number {
   }
   return windingNumber;
 }
+
+function getTurn(start: Point, end: Point, point: Point): number {
+  return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
+}
+
+/** Drops the loops of at most `maxPointCount` points that moving points past each other forms. */
+export function removeLoops(contour: Contour, maxPointCount: number): Contour {
+  const pointCount = contour.length;
+  const maxLoopLength = Math.min(maxPointCount, Math.floor(pointCount / 3));
+  const isInLoop = new Uint8Array(pointCount);
+  contour.forEach((start, index) => {
+    if (isInLoop[index]) return;
+    const end = contour[(index + 1) % pointCount];
+    for (let length = maxLoopLength; length >= 2; length--) {
+      const otherStart = contour[(index + length) % pointCount];
+      const otherEnd = contour[(index + length + 1) % pointCount];
+      const isCrossing =
+        getTurn(start, end, otherStart) * getTurn(start, end, otherEnd) < 0 &&
+        getTurn(otherStart, otherEnd, start) * getTurn(otherStart, otherEnd, end) < 0;
+      if (!isCrossing) continue;
+      for (let offset = 1; offset <= length; offset++) isInLoop[(index + offset) % pointCount] = 1;
+      return;
+    }
+  });
+  return contour.filter((_, index) => !isInLoop[index]);
+}

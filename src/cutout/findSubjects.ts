@@ -22,7 +22,7 @@ export interface SegmentationTask {
 const MAX_TILE_ASPECT_RATIO = 2.4;
 const MAX_TILE_COUNT = 8;
 const MIN_SUBJECT_AREA_RATIO = 0.001;
-const MIN_CONFIDENT_LOGIT = 2;
+const MIN_CONFIDENT_LOGIT = 1.5;
 const CROP_PADDING_RATIO = 0.2;
 /** Edges in a photo are blurred in proportion to its long edge. */
 const FRINGE_WIDTH_RATIO = 1 / 700;

@@ -1,0 +1,116 @@
+import type { Point } from '../domain/placementGeometry';
+import type { Contour } from './contour';
+import { createLogitSampler, type LogitMap } from './logitMap';
+import type { PixelRegion } from './pixels';
+
+/**
+ * The photo and the mask along the normal of one contour point, from the inside outward. Colours
+ * are on orthogonal axes, scaled so that their distance is the RMS difference of R, G and B.
+ */
+export interface Profile {
+  luma: Float32Array;
+  redGreen: Float32Array;
+  yellowBlue: Float32Array;
+  logits: Float32Array;
+}
+
+const RED_GREEN_SCALE = 1 / Math.sqrt(6);
+const YELLOW_BLUE_SCALE = 1 / Math.sqrt(18);
+
+function createProfile(sampleCount: number): Profile {
+  return {
+    luma: new Float32Array(sampleCount),
+    redGreen: new Float32Array(sampleCount),
+    yellowBlue: new Float32Array(sampleCount),
+    logits: new Float32Array(sampleCount),
+  };
+}
+
+/** Returns a function that stores the bilinearly interpolated colour at (x, y) in a profile. */
+function createColorSampler({ region, rgba }: PixelRegion) {
+  const { x: left, y: top, width, height } = region;
+  const rowBytes = width * 4;
+  return (x: number, y: number, profile: Profile, index: number) => {
+    let column = x - left - 0.5;
+    let row = y - top - 0.5;
+    column = column < 0 ? 0 : column > width - 1.001 ? width - 1.001 : column;
+    row = row < 0 ? 0 : row > height - 1.001 ? height - 1.001 : row;
+    const upper = (row | 0) * rowBytes + (column | 0) * 4;
+    const lower = upper + rowBytes;
+    const weightX = column - (column | 0);
+    const weightY = row - (row | 0);
+    // The weights of the upper left, upper right, lower left and lower right pixel.
+    const a = (1 - weightX) * (1 - weightY);
+    const b = weightX * (1 - weightY);
+    const c = (1 - weightX) * weightY;
+    const d = weightX * weightY;
+    const red = a * rgba[upper] + b * rgba[upper + 4] + c * rgba[lower] + d * rgba[lower + 4];
+    const green =
+      a * rgba[upper + 1] + b * rgba[upper + 5] + c * rgba[lower + 1] + d * rgba[lower + 5];
+    const blue =
+      a * rgba[upper + 2] + b * rgba[upper + 6] + c * rgba[lower + 2] + d * rgba[lower + 6];
+    profile.luma[index] = (red + green + blue) / 3;
+    profile.redGreen[index] = (red - green) * RED_GREEN_SCALE;
+    profile.yellowBlue[index] = (red + green - 2 * blue) * YELLOW_BLUE_SCALE;
+  };
+}
+
+/** Averages each profile's colours with its neighbours', which weakens texture but not the edge. */
+function blurAlongContour(profiles: Profile[]): Profile[] {
+  return profiles.map((profile, position) => {
+    const previous = profiles[(position || profiles.length) - 1];
+    const next = profiles[(position + 1) % profiles.length];
+    const blurChannel = (channel: keyof Profile) => {
+      const [before, values, after] = [previous[channel], profile[channel].slice(), next[channel]];
+      for (let index = values.length - 1; index >= 0; index--) {
+        values[index] = (before[index] + 2 * values[index] + after[index]) / 4;
+      }
+      return values;
+    };
+    return {
+      luma: blurChannel('luma'),
+      redGreen: blurChannel('redGreen'),
+      yellowBlue: blurChannel('yellowBlue'),
+      logits: profile.logits,
+    };
+  });
+}
+
+/** Samples each point of `contour` and `stepCount` multiples of its step to either side. */
+export function sampleProfiles(
+  contour: Contour,
+  steps: Point[],
+  stepCount: number,
+  map: LogitMap,
+  pixels: PixelRegion,
+): Profile[] {
+  const sampleLogit = createLogitSampler(map);
+  const sampleColor = createColorSampler(pixels);
+  const profiles = contour.map((point, position) => {
+    const step = steps[position];
+    const profile = createProfile(2 * stepCount + 1);
+    for (let index = 0; index <= 2 * stepCount; index++) {
+      const x = point.x + (index - stepCount) * step.x;
+      const y = point.y + (index - stepCount) * step.y;
+      sampleColor(x, y, profile, index);
+      profile.logits[index] = sampleLogit(x, y);
+    }
+    return profile;
+  });
+  return blurAlongContour(profiles);
+}
+
+/** Returns the colour difference across each sample of `profile`, and 0 at both ends. */
+export function computeGradients({ luma, redGreen, yellowBlue }: Profile): Float32Array {
+  const gradients = new Float32Array(luma.length);
+  const { sqrt } = Math;
+  for (let index = luma.length - 2; index > 0; index--) {
+    const lumaChange = luma[index + 1] - luma[index - 1];
+    const redChange = redGreen[index + 1] - redGreen[index - 1];
+    const yellowChange = yellowBlue[index + 1] - yellowBlue[index - 1];
+    // Shadows change mostly the luma, so a change of chroma is stronger evidence of an edge.
+    const chromaEnergy = 2.5 * (redChange * redChange + yellowChange * yellowChange);
+    gradients[index] = sqrt(lumaChange * lumaChange + chromaEnergy);
+  }
+  return gradients;
+}

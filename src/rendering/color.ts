@@ -5,11 +5,15 @@ export function toRgb(color: string): number[] {
   return Array.from(Skia.Color(color).slice(0, 3));
 }
 
+export function toCssColor(rgb: number[]): string {
+  return `rgb(${rgb.map((value) => Math.round(value * 255)).join(', ')})`;
+}
+
 /** Interpolates from `color` at `amount` 0 to `otherColor` at 1. */
 export function mixColors(color: string, otherColor: string, amount: number): string {
   const otherRgb = toRgb(otherColor);
   const channels = toRgb(color).map((value, index) => value + (otherRgb[index] - value) * amount);
-  return `rgb(${channels.map((value) => Math.round(value * 255)).join(', ')})`;
+  return toCssColor(channels);
 }
 
 /** Returns the perceived brightness, from 0 to 1. */

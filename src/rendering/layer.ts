@@ -5,6 +5,7 @@ import {
   TileMode,
   type SkCanvas,
   type SkImage,
+  type SkMatrix,
   type SkRect,
   type SkShader,
 } from 'react-native-skia';
@@ -18,6 +19,8 @@ import { createSurface, drawScaledImage, readSurfaceImage, type PixelSize } from
  * edge measures this many units. No effect therefore depends on the resolution.
  */
 export const STICKER_EDGE_UNITS = 100;
+
+const BLUR_PIXELS_PER_SIGMA = 3;
 
 /** An image and the rectangle that it covers, in sticker units. */
 export interface Layer {
@@ -109,16 +112,48 @@ export function drawBlurredLayer(canvas: SkCanvas, { image, bounds }: Layer, sig
   });
 }
 
+/** Renders a blurred copy of `layer`, which lies on `grid`, at no more resolution than it needs. */
+export function renderBlurPass(
+  grid: LayerGrid,
+  track: TrackObject,
+  layer: Layer,
+  sigma: number,
+): Layer {
+  const edgePx = Math.min(grid.edgePx, (BLUR_PIXELS_PER_SIGMA * STICKER_EDGE_UNITS) / sigma);
+  return renderPass({ ...grid, edgePx }, track, (canvas) => drawBlurredLayer(canvas, layer, sigma));
+}
+
+/** Returns the size of one pixel, in sticker units. */
+export function getPixelSize(grid: LayerGrid): number {
+  return STICKER_EDGE_UNITS / grid.edgePx;
+}
+
+function getLayerMatrix({ image, bounds }: Layer, track: TrackObject): SkMatrix {
+  return track(Skia.Matrix())
+    .translate(bounds.x, bounds.y)
+    .scale(bounds.width / image.width(), bounds.height / image.height());
+}
+
 /** Returns a shader that samples the layer at positions in sticker units. */
 export function createLayerShader(
-  { image, bounds }: Layer,
+  layer: Layer,
   track: TrackObject,
   filterMode = FilterMode.Linear,
 ): SkShader {
-  const matrix = track(Skia.Matrix())
-    .translate(bounds.x, bounds.y)
-    .scale(bounds.width / image.width(), bounds.height / image.height());
+  const matrix = getLayerMatrix(layer, track);
   return track(
-    image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None, matrix),
+    layer.image.makeShaderOptions(
+      TileMode.Clamp,
+      TileMode.Clamp,
+      filterMode,
+      MipmapMode.None,
+      matrix,
+    ),
   );
+}
+
+/** Like `createLayerShader`, with a cubic B-spline that hides the grid of a magnified layer. */
+export function createSmoothLayerShader(layer: Layer, track: TrackObject): SkShader {
+  const matrix = getLayerMatrix(layer, track);
+  return track(layer.image.makeShaderCubic(TileMode.Clamp, TileMode.Clamp, 1, 0, matrix));
 }

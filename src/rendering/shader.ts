@@ -25,6 +25,14 @@ float getChroma(float3 color) {
   return getMaxChannel(color) - min(color.r, min(color.g, color.b));
 }
 
+float3 getStraightColor(float4 premultiplied) {
+  return premultiplied.rgb / max(premultiplied.a, 0.001);
+}
+
+half4 premultiply(float3 color, float alpha) {
+  return half4(saturate(color) * alpha, alpha);
+}
+
 float3 blendScreen(float3 base, float3 light) {
   return 1.0 - (1.0 - saturate(base)) * (1.0 - saturate(light));
 }
@@ -80,10 +88,22 @@ float3 findVoronoiCell(float2 point) {
   return float3(nearestCell, (secondDistance - nearestDistance) / 2.0);
 }
 
+const float3 FOIL_PINK = float3(1.0, 0.69, 0.88);
+const float3 FOIL_PEACH = float3(1.0, 0.84, 0.77);
+const float3 FOIL_YELLOW = float3(0.97, 0.98, 0.73);
+const float3 FOIL_MINT = float3(0.65, 0.98, 0.85);
+const float3 FOIL_SKY = float3(0.63, 0.84, 1.0);
+const float3 FOIL_LILAC = float3(0.79, 0.72, 1.0);
+
 // Returns the pale spectrum of holographic foil. It repeats with period 1.
 float3 getFoilColor(float phase) {
-  float3 wave = cos(2.0 * PI * (phase - float3(0.0, 0.36, 0.68)));
-  return float3(0.83, 0.83, 0.86) + float3(0.21, 0.17, 0.19) * wave;
+  float stop = 6.0 * fract(phase);
+  float3 color = mix(FOIL_PINK, FOIL_PEACH, smoothstep(0.0, 1.0, stop));
+  color = mix(color, FOIL_YELLOW, smoothstep(1.0, 2.0, stop));
+  color = mix(color, FOIL_MINT, smoothstep(2.0, 3.0, stop));
+  color = mix(color, FOIL_SKY, smoothstep(3.0, 4.0, stop));
+  color = mix(color, FOIL_LILAC, smoothstep(4.0, 5.0, stop));
+  return mix(color, FOIL_PINK, smoothstep(5.0, 6.0, stop));
 }
 `;
 

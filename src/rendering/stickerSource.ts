@@ -8,6 +8,7 @@ import { traceContours, type Contour } from './contours';
 import { runInDisposalScope } from './disposalScope';
 import { getStickerFrame, type Layer } from './layer';
 import { createFillPaint, createPolygonPath, createStrokePaint } from './paint';
+import { extractPalette, type PaletteColor } from './palette';
 import { decodeImage, getImageSizeBytes, readRgbaPixels } from './skiaImage';
 
 export type StickerFiles = Pick<Sticker, 'id' | 'imagePath' | 'thumbPath' | 'width' | 'height'>;
@@ -19,6 +20,8 @@ export interface StickerSource {
   thumbnail: Layer;
   /** Returns the silhouette's contours in sticker units. They are traced on the first call. */
   getContours: () => Contour[];
+  /** Returns the main colours. They are extracted on the first call. */
+  getPalette: () => PaletteColor[];
   seed: number;
   sizeBytes: number;
   dispose: () => void;
@@ -58,6 +61,10 @@ export async function loadStickerSource(
     artwork,
     thumbnail,
     getContours: once(() => traceLayerContours(thumbnail)),
+    getPalette: once(() => {
+      const { image } = thumbnail;
+      return extractPalette(readRgbaPixels(image), image.width(), image.height());
+    }),
     seed: hashText(sticker.id),
     sizeBytes: layers.reduce((sum, { image }) => sum + getImageSizeBytes(image), 0),
     dispose: () => layers.forEach(({ image }) => image.dispose()),

@@ -26,8 +26,20 @@ export interface StickerFilter {
 
 const DEFAULT_BORDER_COLOR = '#FFFFFF';
 
+export function drawBorder(
+  canvas: SkCanvas,
+  { source, borderWidth, outlineColor }: FilterInput,
+): void {
+  drawBacking(canvas, source, borderWidth, outlineColor ?? DEFAULT_BORDER_COLOR);
+}
+
 /** Draws the sticker's own pixels on its die-cut border. */
 export function drawOutlinedArtwork(canvas: SkCanvas, input: FilterInput): void {
-  drawBacking(canvas, input.source, input.borderWidth, input.outlineColor ?? DEFAULT_BORDER_COLOR);
+  drawBorder(canvas, input);
   drawLayer(canvas, input.source.artwork);
+}
+
+/** Returns a position in the shaders' noise that is particular to the sticker. */
+export function getNoiseOffset({ seed }: StickerSource): number[] {
+  return [seed % 256, (seed >>> 8) % 256];
 }

@@ -13,15 +13,15 @@ float getFoilHeight(float2 position) {
   float2 point = position / FOLD_SIZE;
   point += 0.62 * sin(point.yx * float2(1.25, 1.05) + float2(0.6, 2.1));
   point += 0.27 * sin(point.yx * float2(2.3, 2.7) + float2(3.9, 0.8));
-  return 0.23 * point.x + 0.2 * point.y + 0.13 * sin(1.3 * point.x - 1.1 * point.y);
+  return 0.2 * point.x + 0.24 * point.y + 0.13 * sin(1.3 * point.x - 1.1 * point.y);
 }
 
 half4 main(float2 position) {
   float height = getFoilHeight(position);
-  float3 color = getFoilColor(height - 0.3);
+  float3 color = getFoilColor(height - 0.25);
   float ridge = 0.5 + 0.5 * sin(2.0 * PI * 1.7 * height + 4.4);
   color *= 0.965 + 0.035 * ridge;
-  color = mix(color, float3(1), 0.22 * pow(ridge, 4.0) + 0.42 * pow(ridge, 36.0));
+  color = mix(color, float3(1), 0.3 * pow(ridge, 3.0) + 0.34 * pow(ridge, 26.0));
 
   // A dark tint makes dark foil, on which the spectrum remains as a sheen.
   float darkness = 1.0 - smoothstep(0.2, 0.7, getLuma(tint));

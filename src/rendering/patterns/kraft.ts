@@ -28,7 +28,7 @@ half4 main(float2 position) {
   float grain = (getNoise(position * 6.0) - 0.5) * getDetailVisibility(0.33, pixelSize);
   float fibers = getFiber(position, 4.3) + getFiber(position + 31.0, 2.9) + getFiber(position + 77.0, 1.9);
   float shade = 0.04 * clouds + 0.045 * pulp + 0.07 * grain + 0.36 * fibers;
-  return half4(saturate(tint + shade * (0.25 + 0.6 * tint.r)), 1);
+  return half4(saturate(min(tint, 0.97) + shade * (0.45 + 0.35 * tint.r)), 1);
 }
 `);
 

@@ -173,6 +173,8 @@ const config: ExpoConfig = {
       'expo-build-properties',
       {
         android: {
+          // ImageDecoder, which decodes every photo, requires Android 9.
+          minSdkVersion: 28,
           extraProguardRules: '-keep class com.google.android.gms.internal.consent_sdk.** { *; }',
         },
       },

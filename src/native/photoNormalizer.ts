@@ -1,54 +1,21 @@
-import { File, FileMode } from 'expo-file-system';
-import {
-  ImageManipulator,
-  type ImageRef,
-  SaveFormat,
-  type SaveOptions,
-} from 'expo-image-manipulator';
+import { randomUUID } from 'expo-crypto';
 
+import { SubjectCutout } from '../../modules/subject-cutout';
 import type { PhotoNormalizer } from '../services/photos';
-import { canHaveAlpha, IMAGE_HEADER_SIZE_BYTES } from './imageAlpha';
+import { getErrorCode } from './errorCode';
+import { fileStore } from './fileStore';
 
-const PNG_OPTIONS: SaveOptions = { format: SaveFormat.PNG };
-const JPEG_OPTIONS: SaveOptions = { format: SaveFormat.JPEG, compress: 0.95 };
-
+/** Native code converts to sRGB, because Skia's phone surfaces ignore a Display P3 profile. */
 export const photoNormalizer: PhotoNormalizer = {
   async normalizePhoto(uri, maxEdgePx) {
-    let saveOptions: SaveOptions;
-    let image: ImageRef;
+    const outputBaseUri = fileStore.getCacheUri(`photo-${randomUUID()}`);
     try {
-      saveOptions = canHaveAlpha(await readHeader(uri)) ? PNG_OPTIONS : JPEG_OPTIONS;
-      image = await decodeUpright(uri, maxEdgePx);
-    } catch {
-      return { status: 'unreadable' };
-    }
-
-    // A failed write rejects: it means low storage, not an unreadable photo.
-    try {
-      const saved = await image.saveAsync(saveOptions);
-      const photo = { uri: saved.uri, widthPx: saved.width, heightPx: saved.height };
+      const photo = await SubjectCutout.normalizePhoto(uri, outputBaseUri, maxEdgePx);
       return { status: 'normalized', photo };
-    } finally {
-      image.release();
+    } catch (error) {
+      // A failed write means low storage, not an unreadable photo.
+      if (getErrorCode(error) === 'ERR_IMAGE_WRITE') throw error;
+      return { status: 'unreadable' };
     }
   },
 };
-
-async function readHeader(uri: string): Promise<Uint8Array> {
-  const handle = new File(uri).open(FileMode.ReadOnly);
-  try {
-    return await handle.readBytes(IMAGE_HEADER_SIZE_BYTES);
-  } finally {
-    handle.close();
-  }
-}
-
-/** The size limit applies while decoding, so a 48-megapixel photo is never held at full size. */
-async function decodeUpright(uri: string, maxEdgePx: number): Promise<ImageRef> {
-  const context = ImageManipulator.manipulate(uri, { maxWidth: maxEdgePx, maxHeight: maxEdgePx });
-  try {
-    return await context.renderAsync();
-  } finally {
-    context.release();
-  }
-}

@@ -5,8 +5,6 @@ import type * as ExpoFileSystem from 'expo-file-system';
 // An in-memory expo-file-system with the real path functions and the native modules' preconditions.
 const actual = jest.requireActual<typeof ExpoFileSystem>('expo-file-system');
 
-export const { FileMode } = actual;
-
 export const disk = {
   files: new Map<string, Uint8Array>(),
   directories: new Set<string>(),
@@ -121,13 +119,6 @@ export class File {
   async move(destination: File, options?: ExpoFileSystem.RelocationOptions) {
     await this.copy(destination, options);
     this.delete();
-  }
-
-  open() {
-    return {
-      readBytes: async (length: number) => (await this.bytes()).slice(0, length),
-      close: jest.fn(),
-    };
   }
 
   delete() {

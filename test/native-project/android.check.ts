@@ -70,6 +70,10 @@ test('the app and its libraries request exactly the expected permissions', async
   ]);
 });
 
+test('the minimum Android version has ImageDecoder', () => {
+  assert.match(readGeneratedFile('gradle.properties'), /^android\.minSdkVersion=28$/m);
+});
+
 test('cloud backup is off, and no rule excludes files from device transfer', () => {
   assert.equal(application.$['android:allowBackup'], 'false');
   assert.equal(application.$['android:dataExtractionRules'], undefined);

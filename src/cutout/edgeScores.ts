@@ -5,7 +5,7 @@ import { estimateSurfaces, type SurfaceStatistics } from './surfaceStatistics';
 // weights come from a softmax regression on composites with exact masks (docs/cutout.md).
 
 /** Evidence that the edge is at a sample. */
-const EDGE_WEIGHTS = { sharpness: 5.6, brighterInside: 2.1, maskCertainty: -0.9 };
+const EDGE_WEIGHTS = { sharpness: 5.6, brighterInside: 2.1, maskCertainty: -0.7 };
 /** Evidence that a sample is inside the sticker. It counts for every edge beyond that sample. */
 const INSIDE_WEIGHTS = { bias: 0.72, logit: 0.076, texture: -1.87, colorNovelty: 0.9 };
 const MAX_LOGIT = 6;

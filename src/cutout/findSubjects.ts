@@ -1,68 +1,62 @@
-import { range, sortBy } from 'es-toolkit';
+import { maxBy, sortBy } from 'es-toolkit';
 import type { SkImage } from 'react-native-skia';
 
-import { findComponents, getComponentBounds, getComponentMean } from './components';
-import { getSignedArea } from './contour';
-import { fillFalseHoles } from './holes';
-import { isolateComponent, mergePasses, splitSubjects } from './secondPass';
+import { getComponentBounds } from './components';
+import { getSignedArea, type Contour } from './contour';
+import { findStickerComponents, splitIntoTiles } from './firstPass';
 import { joinLogitMaps, type LogitMap } from './logitMap';
 import type { LogitSource } from './logitSources';
-import { getImageFrame, readPixelRegion } from './pixels';
-import { clipToPixels, getPointBounds, padRect, type Rect } from './rect';
+import { readPixelRegion, type PixelRegion } from './pixels';
+import { clipToPixels, getPointBounds, getRectArea, padRect, type Rect } from './rect';
 import { refineContour } from './refineContour';
+import { combinePasses, excludeNeighbors } from './secondPass';
 import type { Subject } from './subject';
 import { traceContours } from './traceContours';
 
-export interface SegmentationTask {
-  /** Reports `progress`, yields to the event loop and rejects if the task has been stopped. */
-  finishStep(progress: number): Promise<void>;
+/** Reports `progress`, yields to the event loop and rejects if the segmentation has been stopped. */
+export type FinishStep = (progress: number) => Promise<void>;
+
+interface Outline {
+  contours: Contour[];
+  meanLogit: number;
 }
 
-/** A longer photo is divided into tiles, because squashing it would distort its stickers. */
-const MAX_TILE_ASPECT_RATIO = 2.4;
-const MAX_TILE_COUNT = 8;
 const MIN_SUBJECT_AREA_RATIO = 0.001;
-const MIN_CONFIDENT_LOGIT = 1.5;
+const MIN_CONFIDENT_LOGIT = 2;
 const CROP_PADDING_RATIO = 0.2;
-/** Edges in a photo are blurred in proportion to its long edge. */
+/** Lens blur mixes the background into the edge in proportion to the photo's long edge. */
 const FRINGE_WIDTH_RATIO = 1 / 700;
-const MIN_FRINGE_WIDTH_PX = 1.5;
-const FIRST_PASS_PROGRESS = 0.4;
+/** JPEG's chroma subsampling spreads the background's colour this far in a photo of any size. */
+const MIN_FRINGE_WIDTH_PX = 3;
+const FIRST_PASS_PROGRESS = 0.35;
 
-function splitIntoTiles(region: Rect): Rect[] {
-  const { x, y, width, height } = region;
-  const aspectRatio = Math.max(width / height, height / width);
-  if (aspectRatio <= MAX_TILE_ASPECT_RATIO) return [region];
-  const tileCount = Math.min(MAX_TILE_COUNT, Math.ceil(aspectRatio / 1.5));
-  return range(tileCount).map((index) =>
-    width > height
-      ? { x: x + (index * width) / tileCount, y, width: width / tileCount, height }
-      : { x, y: y + (index * height) / tileCount, width, height: height / tileCount },
-  );
-}
-
-async function runFirstPass(region: Rect, source: LogitSource, task: SegmentationTask) {
+async function computeOverview(region: Rect, source: LogitSource, finishStep: FinishStep) {
   const tiles = splitIntoTiles(region);
   const maps: LogitMap[] = [];
   for (const tile of tiles) {
-    await task.finishStep((FIRST_PASS_PROGRESS * maps.length) / tiles.length);
+    await finishStep((FIRST_PASS_PROGRESS * maps.length) / tiles.length);
     maps.push(await source(tile));
   }
-  await task.finishStep(FIRST_PASS_PROGRESS);
+  await finishStep(FIRST_PASS_PROGRESS);
   return joinLogitMaps(maps, region);
 }
 
-function outlineSubjects(photoImage: SkImage, map: LogitMap, isConfident: boolean): Subject[] {
-  const frame = getImageFrame(photoImage);
-  const pixels = readPixelRegion(photoImage, map.region);
-  const longEdgePx = Math.max(frame.width, frame.height);
-  const fringeWidthPx = Math.max(MIN_FRINGE_WIDTH_PX, FRINGE_WIDTH_RATIO * longEdgePx);
-  return splitSubjects(fillFalseHoles(map, pixels)).map((subjectMap) => {
-    const contours = sortBy(traceContours(subjectMap), [(contour) => -getSignedArea(contour)]).map(
-      (contour) => refineContour(contour, subjectMap, pixels),
-    );
-    return { contours, bounds: getPointBounds(contours[0]), isConfident, fringeWidthPx };
-  });
+/** Returns the outer contour of the one subject in `map`, then its holes. */
+function outlineSubject(map: LogitMap, pixels: PixelRegion): Contour[] {
+  const contours = sortBy(traceContours(map), [(contour) => -getSignedArea(contour)]);
+  return contours.map((contour) => refineContour(contour, map, pixels));
+}
+
+function toSubjects(outlines: Outline[], photoImage: SkImage): Subject[] {
+  const longEdgePx = Math.max(photoImage.width(), photoImage.height());
+  const mostConfident = maxBy(outlines, ({ meanLogit }) => meanLogit);
+  const subjects = outlines.map((outline) => ({
+    contours: outline.contours,
+    bounds: getPointBounds(outline.contours[0]),
+    isConfident: outline === mostConfident || outline.meanLogit >= MIN_CONFIDENT_LOGIT,
+    fringeWidthPx: Math.max(MIN_FRINGE_WIDTH_PX, FRINGE_WIDTH_RATIO * longEdgePx),
+  }));
+  return sortBy(subjects, [({ bounds }) => bounds.y + bounds.height / 2]);
 }
 
 /** Locates subjects in `region` with one pass of `source`, then outlines each from its own crop. */
@@ -70,28 +64,29 @@ export async function findSubjects(
   photoImage: SkImage,
   region: Rect,
   source: LogitSource,
-  task: SegmentationTask,
+  finishStep: FinishStep,
 ): Promise<Subject[]> {
-  const overview = await runFirstPass(region, source, task);
-  const minCellCount = MIN_SUBJECT_AREA_RATIO * overview.logits.length;
-  const allComponents = findComponents(overview, 'subject');
-  const components = allComponents.filter(({ length }) => length >= minCellCount);
+  const minAreaPx = MIN_SUBJECT_AREA_RATIO * getRectArea(region);
+  const overview = await computeOverview(region, source, finishStep);
+  const components = findStickerComponents(overview, minAreaPx);
+  const getProgress = (finishedCount: number) =>
+    1 - (1 - FIRST_PASS_PROGRESS) * (1 - finishedCount / components.length);
 
-  const subjects: Subject[] = [];
+  const outlines: Outline[] = [];
   for (const [index, component] of components.entries()) {
     const bounds = getComponentBounds(component, overview);
     const paddingPx = CROP_PADDING_RATIO * Math.max(bounds.width, bounds.height);
     const crop = clipToPixels(padRect(bounds, paddingPx), region);
-    const detail = await source(crop);
-    await task.finishStep(
-      FIRST_PASS_PROGRESS + ((1 - FIRST_PASS_PROGRESS) * (index + 0.5)) / components.length,
-    );
-    const map = mergePasses(isolateComponent(overview, components, component), detail);
-    const isConfident = getComponentMean(component, overview.logits) >= MIN_CONFIDENT_LOGIT;
-    subjects.push(...outlineSubjects(photoImage, map, isConfident));
-    await task.finishStep(
-      FIRST_PASS_PROGRESS + ((1 - FIRST_PASS_PROGRESS) * (index + 1)) / components.length,
-    );
+    const detail = getRectArea(crop) < getRectArea(region) ? await source(crop) : overview;
+    await finishStep(getProgress(index + 0.5));
+
+    const pixels = readPixelRegion(photoImage, crop);
+    const neighbors = components.filter((other) => other !== component);
+    const masks = combinePasses(excludeNeighbors(overview, neighbors), detail, pixels, minAreaPx);
+    for (const { map, meanLogit } of masks) {
+      outlines.push({ contours: outlineSubject(map, pixels), meanLogit });
+    }
+    await finishStep(getProgress(index + 1));
   }
-  return sortBy(subjects, [({ bounds }) => bounds.y + bounds.height / 2]);
+  return toSubjects(outlines, photoImage);
 }

@@ -1,4 +1,4 @@
-import type { Rect } from './rect';
+import { getRectArea, type Rect } from './rect';
 
 /** Cells in row-major order that divide `region`, a rectangle in photo pixels. */
 export interface Grid {
@@ -12,9 +12,9 @@ export interface LogitMap extends Grid {
   logits: Float32Array;
 }
 
-/** Returns the geometric mean of a cell's width and height, in photo pixels. */
-export function getCellSizePx({ region, columnCount, rowCount }: Grid): number {
-  return Math.sqrt((region.width * region.height) / (columnCount * rowCount));
+/** Returns the area of one cell, in square photo pixels. */
+export function getCellArea({ region, columnCount, rowCount }: Grid): number {
+  return getRectArea(region) / (columnCount * rowCount);
 }
 
 /** Returns a function that interpolates `map` bilinearly at a position in photo pixels. */
@@ -32,10 +32,10 @@ export function createLogitSampler(map: LogitMap): (x: number, y: number) => num
     row = row < 0 ? 0 : row > maxRow ? maxRow : row;
     const upper = (row | 0) * columnCount + (column | 0);
     const lower = upper + columnCount;
-    const weightX = column % 1;
+    const weightX = column - (column | 0);
     const upperLogit = logits[upper] + (logits[upper + 1] - logits[upper]) * weightX;
     const lowerLogit = logits[lower] + (logits[lower + 1] - logits[lower]) * weightX;
-    return upperLogit + (lowerLogit - upperLogit) * (row % 1);
+    return upperLogit + (lowerLogit - upperLogit) * (row - (row | 0));
   };
 }
 

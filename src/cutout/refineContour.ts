@@ -1,5 +1,6 @@
 import {
   getNormals,
+  getSignedArea,
   movePoint,
   removeLoops,
   resampleContour,
@@ -71,5 +72,7 @@ export function refineContour(contour: Contour, map: LogitMap, pixels: PixelRegi
     (current, search) => searchEdge(current, search, map, pixels),
     contour,
   );
-  return smoothContour(refined, FINAL_SMOOTHING_ITERATION_COUNT);
+  // A contour smaller than the search range can turn inside out.
+  const isInverted = getSignedArea(refined) * getSignedArea(contour) <= 0;
+  return smoothContour(isInverted ? contour : refined, FINAL_SMOOTHING_ITERATION_COUNT);
 }

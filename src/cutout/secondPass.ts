@@ -1,43 +1,53 @@
-import { fillComponents, findComponents, type Component } from './components';
-import { resampleLogits, type LogitMap } from './logitMap';
+import { fillComponents, findComponents, getComponentMean, type Component } from './components';
+import { fillFalseHoles } from './holes';
+import { getCellArea, resampleLogits, type LogitMap } from './logitMap';
+import type { PixelRegion } from './pixels';
 
 const DETAIL_WEIGHT = 0.75;
-const EXCLUDED_LOGIT = -60;
-const MIN_PART_AREA_RATIO = 0.15;
+/** Low enough that the second pass cannot join a neighbouring sticker to this one. */
+const NEIGHBOR_LOGIT = -60;
+const BACKGROUND_LOGIT = -4;
 
-/** Returns `overview` with every one of `components` but `component` firmly in the background. */
-export function isolateComponent(
-  overview: LogitMap,
-  components: Component[],
-  component: Component,
-): LogitMap {
-  return fillComponents(
-    overview,
-    components.filter((other) => other !== component),
-    EXCLUDED_LOGIT,
-  );
+/** A soft mask with exactly one connected subject. */
+export interface SubjectMask {
+  map: LogitMap;
+  meanLogit: number;
 }
 
-export function mergePasses(overview: LogitMap, detail: LogitMap): LogitMap {
-  const logits = resampleLogits(overview, detail);
-  const detailLogits = detail.logits;
+/** Returns `overview` with `neighbors`, the components of other stickers, in the background. */
+export function excludeNeighbors(overview: LogitMap, neighbors: Component[]): LogitMap {
+  return fillComponents(overview, neighbors, NEIGHBOR_LOGIT);
+}
+
+function blendLogits(overviewLogits: Float32Array, detail: LogitMap): LogitMap {
+  const logits = detail.logits.slice();
   for (let index = logits.length - 1; index >= 0; index--) {
-    logits[index] += DETAIL_WEIGHT * (detailLogits[index] - logits[index]);
+    logits[index] += (1 - DETAIL_WEIGHT) * (overviewLogits[index] - logits[index]);
   }
   return { ...detail, logits };
 }
 
-/** Returns one map for each sizeable component of `map`. */
-export function splitSubjects(map: LogitMap): LogitMap[] {
+/**
+ * Combines both passes over one sticker's crop. Returns no mask if the second pass rejects the
+ * sticker, and several if it separates stickers that touched in `overview`.
+ */
+export function combinePasses(
+  overview: LogitMap,
+  detail: LogitMap,
+  pixels: PixelRegion,
+  minAreaPx: number,
+): SubjectMask[] {
+  const overviewLogits = resampleLogits(overview, detail);
+  const map = fillFalseHoles(blendLogits(overviewLogits, detail), pixels);
   const components = findComponents(map, 'subject');
-  const minCellCount = MIN_PART_AREA_RATIO * Math.max(...components.map(({ length }) => length));
   return components
-    .filter(({ length }) => length >= minCellCount)
-    .map((component) =>
-      fillComponents(
-        map,
-        components.filter((other) => other !== component),
-        -4,
-      ),
-    );
+    .filter(({ length }) => length * getCellArea(map) >= minAreaPx)
+    .filter((component) => component.some((index) => overviewLogits[index] > 0))
+    .map((component) => {
+      const others = components.filter((other) => other !== component);
+      return {
+        map: fillComponents(map, others, BACKGROUND_LOGIT),
+        meanLogit: getComponentMean(component, map.logits),
+      };
+    });
 }

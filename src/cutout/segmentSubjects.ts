@@ -3,7 +3,7 @@ import { delay, maxBy } from 'es-toolkit';
 import { decodeImage } from '../rendering/skiaImage';
 import type { Services } from '../services/services';
 import { getSignedArea } from './contour';
-import { findSubjects, type SegmentationTask } from './findSubjects';
+import { findSubjects, type FinishStep } from './findSubjects';
 import { hasTransparentBackground, type Photo } from './loadPhoto';
 import { createMaskSource, createModelSource } from './logitSources';
 import { findAlphaBounds, getImageFrame } from './pixels';
@@ -33,7 +33,7 @@ export type SegmentationResult =
 
 /** Resolves as soon as `segment` ends, times out or is aborted. It then stops at its next step. */
 function runSegmentation(
-  segment: (task: SegmentationTask) => Promise<Subject[]>,
+  segment: (finishStep: FinishStep) => Promise<Subject[]>,
   { signal, onProgress }: SegmentationOptions,
 ): Promise<SegmentationResult> {
   return new Promise((resolve) => {
@@ -41,13 +41,13 @@ function runSegmentation(
     const settleResult = (result: SegmentationResult) => {
       controller.abort();
       clearTimeout(timer);
-      signal?.removeEventListener('abort', cancelTask);
+      signal?.removeEventListener('abort', cancelSegmentation);
       resolve(result);
     };
-    const cancelTask = () => settleResult({ status: 'cancelled' });
+    const cancelSegmentation = () => settleResult({ status: 'cancelled' });
     const timer = setTimeout(() => settleResult({ status: 'timeout' }), SEGMENTATION_TIMEOUT_MS);
-    if (signal?.aborted) return cancelTask();
-    signal?.addEventListener('abort', cancelTask);
+    if (signal?.aborted) return cancelSegmentation();
+    signal?.addEventListener('abort', cancelSegmentation);
 
     let maxProgress = 0;
     const finishStep = async (progress: number) => {
@@ -56,7 +56,7 @@ function runSegmentation(
       await delay(0);
       controller.signal.throwIfAborted();
     };
-    segment({ finishStep }).then(
+    segment(finishStep).then(
       (subjects) =>
         settleResult(
           subjects.length > 0 ? { status: 'segmented', subjects } : { status: 'noSubject' },
@@ -83,14 +83,14 @@ async function requestPlatformMask(
 async function findPlatformSubjects(
   services: SegmentationServices,
   photo: Photo,
-  task: SegmentationTask,
+  finishStep: FinishStep,
 ): Promise<Subject[]> {
   const frame = getImageFrame(photo.image);
   // Any failure of the platform engine leads to the bundled model.
   const maskImage = await requestPlatformMask(services, photo).catch(() => null);
   if (maskImage === null) return [];
   try {
-    return await findSubjects(photo.image, frame, createMaskSource(maskImage, frame), task);
+    return await findSubjects(photo.image, frame, createMaskSource(maskImage, frame), finishStep);
   } finally {
     maskImage.dispose();
   }
@@ -105,16 +105,16 @@ export function segmentSubjects(
   photo: Photo,
   options: SegmentationOptions = {},
 ): Promise<SegmentationResult> {
-  return runSegmentation(async (task) => {
+  return runSegmentation(async (finishStep) => {
     if (hasTransparentBackground(photo)) {
       const bounds = findAlphaBounds(photo.image);
       return bounds === null ? [] : [createCropSubject('rectangle', bounds)];
     }
     const frame = getImageFrame(photo.image);
-    const platformSubjects = await findPlatformSubjects(services, photo, task);
+    const platformSubjects = await findPlatformSubjects(services, photo, finishStep);
     if (platformSubjects.length > 0) return platformSubjects;
     const source = createModelSource(services.segmentationModel, photo.image);
-    return findSubjects(photo.image, frame, source, task);
+    return findSubjects(photo.image, frame, source, finishStep);
   }, options);
 }
 
@@ -125,12 +125,12 @@ export function segmentRegion(
   selection: Rect,
   options: SegmentationOptions = {},
 ): Promise<SegmentationResult> {
-  return runSegmentation(async (task) => {
+  return runSegmentation(async (finishStep) => {
     const paddingPx = SELECTION_PADDING_RATIO * Math.max(selection.width, selection.height);
     const region = clipToPixels(padRect(selection, paddingPx), getImageFrame(photo.image));
     if (getRectArea(region) === 0) return [];
     const source = createModelSource(services.segmentationModel, photo.image);
-    const subjects = await findSubjects(photo.image, region, source, task);
+    const subjects = await findSubjects(photo.image, region, source, finishStep);
     const largest = maxBy(subjects, ({ contours }) => getSignedArea(contours[0]));
     return largest ? [{ ...largest, isConfident: true }] : [];
   }, options);

@@ -1,3 +1,5 @@
+import { isTruncatedPng } from '../rendering/skiaImage';
+
 const JPEG_MARKER_PREFIX = 0xff;
 const JPEG_START_OF_IMAGE = 0xd8;
 const JPEG_END_OF_IMAGE = 0xd9;
@@ -26,5 +28,5 @@ function isTruncatedJpeg(bytes: Uint8Array): boolean {
 
 /** Returns true for a JPEG or PNG that ends early. Decoders fill its missing rows silently. */
 export function isTruncatedImage(bytes: Uint8Array): boolean {
-  return isTruncatedJpeg(bytes);
+  return isTruncatedJpeg(bytes) || isTruncatedPng(bytes);
 }

@@ -1,0 +1,51 @@
+import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import cameraIllustration from '../../../../assets/illustrations/camera-denied.png';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { spacing } from '../../../ui/theme';
+
+const REMEDIES = {
+  cameraDenied: { labelKey: 'common.openSettings', icon: GearSixIcon },
+  cameraFailed: { labelKey: 'common.tryAgain', icon: ArrowCounterClockwiseIcon },
+} as const;
+
+interface CameraUnavailableProps {
+  reason: keyof typeof REMEDIES;
+  onRemedy: () => void;
+  onPickPhotos: () => void;
+}
+
+export function CameraUnavailable({ reason, onRemedy, onPickPhotos }: CameraUnavailableProps) {
+  const { t } = useTranslation();
+  const { labelKey, icon } = REMEDIES[reason];
+  return (
+    <>
+      <ScreenHeader title={t('capture.title')} leaveAction="close" />
+      <EmptyState
+        illustration={cameraIllustration}
+        illustrationSize={290}
+        title={t(`capture.${reason}.title`)}
+        message={t(`capture.${reason}.message`)}
+      />
+      <View style={styles.actions}>
+        <Button label={t(labelKey)} icon={icon} onPress={onRemedy} />
+        <Button
+          variant="secondary"
+          label={t('capture.choosePhotos')}
+          icon={ImagesIcon}
+          onPress={onPickPhotos}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: 10, paddingHorizontal: spacing.screen },
+});

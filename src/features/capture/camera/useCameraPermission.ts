@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import type { Camera, CameraPermission } from '../../../services/camera';
+import { useServices } from '../../../services/useServices';
+
+async function resolvePermission(camera: Camera): Promise<CameraPermission> {
+  const permission = await camera.getPermission();
+  return permission === 'undetermined' ? camera.requestPermission() : permission;
+}
+
+/** Requests the permission if necessary, and checks it again on each return to the foreground. */
+export function useCameraPermission() {
+  const { camera } = useServices();
+  const { data, isError, refetch } = useQuery({
+    queryKey: ['cameraPermission'],
+    queryFn: () => resolvePermission(camera),
+    gcTime: 0,
+  });
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      // The system prompt itself changes the app state, and must not be requested twice.
+      if (appState === 'active') void refetch({ cancelRefetch: false });
+    });
+    return () => subscription.remove();
+  }, [refetch]);
+  return { permission: data, isError, checkPermission: refetch };
+}

@@ -1,0 +1,34 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { Photo } from '../../../cutout/loadPhoto';
+import type { Rect } from '../../../cutout/rect';
+import { segmentRegion } from '../../../cutout/segmentSubjects';
+import { useServices } from '../../../services/useServices';
+import { playHaptic } from '../../../ui/haptics';
+import { useReview } from '../review/reviewContext';
+import type { SegmentationFailure } from '../review/reviewState';
+import { useExclusiveTask } from '../useExclusiveTask';
+
+/** Segments the region that `getBox` returns and adds the result to the review. Unmounting cancels. */
+export function useRegionSegmentation(photo: Photo, getBox: () => Rect) {
+  const services = useServices();
+  const { dispatch } = useReview();
+  const [failure, setFailure] = useState<SegmentationFailure | null>(null);
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const { runTask, isRunning } = useExclusiveTask(async () => {
+    setFailure(null);
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const result = await segmentRegion(services, photo, getBox(), { signal });
+    if (result.status === 'segmented') {
+      playHaptic('success');
+      dispatch({ type: 'addSubject', subject: result.subjects[0], opensBrush: false });
+    } else if (result.status !== 'cancelled') {
+      playHaptic('warning');
+      setFailure(result.status);
+    }
+  });
+  return { segmentBox: runTask, isSegmenting: isRunning, failure };
+}

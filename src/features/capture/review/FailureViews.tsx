@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+
+import timeoutIllustration from '../../../../assets/illustrations/cutout-timeout.png';
+import peeledIllustration from '../../../../assets/illustrations/daisy-peeled.png';
+import type { Photo } from '../../../cutout/loadPhoto';
+import { SEGMENTATION_TIMEOUT_MS } from '../../../cutout/segmentSubjects';
+import { ButtonRow } from '../../../ui/ButtonRow';
+import { EmptyState } from '../../../ui/EmptyState';
+import { Text } from '../../../ui/Text';
+import { TextButton } from '../../../ui/TextButton';
+import { PhotoCanvas } from './PhotoCanvas';
+import { CropButton, DiscardPhotoButton, RetryButton, SelectAreaButton } from './ReviewButtons';
+import { useReview } from './reviewContext';
+import { ReviewLayout } from './ReviewLayout';
+import { PhotoStage } from './Stage';
+
+export function NoSubjectView({ photo }: { photo: Photo }) {
+  const { t } = useTranslation();
+  return (
+    <ReviewLayout
+      title={t('capture.reviewTitle')}
+      stage={
+        <PhotoStage image={photo.image}>
+          {(scale, image) => <PhotoCanvas image={image} scale={scale} />}
+        </PhotoStage>
+      }
+      footer={
+        <ButtonRow>
+          <CropButton />
+          <DiscardPhotoButton variant="primary" />
+        </ButtonRow>
+      }
+    >
+      <Text role="alert" variant="heading" isCentered>
+        {t('capture.failure.noSubject.title')}
+      </Text>
+      <Text color="textSecondary" isCentered>
+        {t('capture.failure.noSubject.message')}
+      </Text>
+      <SelectAreaButton />
+    </ReviewLayout>
+  );
+}
+
+/** Here Retry segments the same photo again. */
+export function SegmentationErrorView({ reason }: { reason: 'timeout' | 'failed' }) {
+  const { t } = useTranslation();
+  const { dispatch, batchPosition, skipPhoto } = useReview();
+  const seconds = SEGMENTATION_TIMEOUT_MS / 1000;
+  return (
+    <ReviewLayout
+      title={t('capture.reviewTitle')}
+      headerAction={batchPosition && <TextButton label={t('capture.skip')} onPress={skipPhoto} />}
+      stage={
+        <EmptyState
+          illustration={reason === 'timeout' ? timeoutIllustration : peeledIllustration}
+          illustrationSize={240}
+          title={t(`capture.failure.${reason}.title`)}
+          message={t(`capture.failure.${reason}.message`, { seconds })}
+        />
+      }
+      footer={
+        <ButtonRow>
+          <CropButton />
+          <RetryButton onPress={() => dispatch({ type: 'restartSegmentation' })} />
+        </ButtonRow>
+      }
+    />
+  );
+}
+
+interface UnusablePhotoViewProps {
+  reason: 'unreadable' | 'tooSmall' | 'fileError';
+  onReload: () => void;
+}
+
+export function UnusablePhotoView({ reason, onReload }: UnusablePhotoViewProps) {
+  const { t } = useTranslation();
+  const { batchPosition } = useReview();
+  const canReload = reason === 'fileError';
+  return (
+    <ReviewLayout
+      title={t('capture.reviewTitle')}
+      stage={
+        <EmptyState
+          illustration={peeledIllustration}
+          illustrationSize={200}
+          title={t(`capture.failure.${reason}.title`)}
+          message={t(`capture.failure.${reason}.message`)}
+        />
+      }
+      footer={
+        <ButtonRow>
+          {canReload && batchPosition && <DiscardPhotoButton variant="secondary" />}
+          {canReload ? (
+            <RetryButton onPress={onReload} />
+          ) : (
+            <DiscardPhotoButton variant="primary" />
+          )}
+        </ButtonRow>
+      }
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Easing,
+  ReduceMotion,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import type { Photo } from '../../../cutout/loadPhoto';
+import { playHaptic } from '../../../ui/haptics';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { Text } from '../../../ui/Text';
+import { TextButton } from '../../../ui/TextButton';
+import { spacing } from '../../../ui/theme';
+import { ColorSchemeOverride } from '../../../ui/useTheme';
+import { LiftedCutouts } from './LiftedCutouts';
+import { useReview } from './reviewContext';
+import { ReviewLayout } from './ReviewLayout';
+import { getIncludedCutouts } from './reviewState';
+import { PhotoStage } from './Stage';
+import { useSegmentation } from './useSegmentation';
+
+const LIFT = { duration: 450, easing: Easing.out(Easing.cubic) };
+const CROSS_FADE = { duration: 150, reduceMotion: ReduceMotion.Never };
+const LIFT_HOLD_MS = 200;
+
+/** Plays the result animation, then opens the review. Returns the animation's progress. */
+function useReveal() {
+  const { state, dispatch } = useReview();
+  const lift = useSharedValue(0);
+  const timing = useReducedMotion() ? CROSS_FADE : LIFT;
+  useEffect(() => {
+    if (state.phase !== 'revealing') return;
+    playHaptic('success');
+    lift.set(withTiming(1, timing));
+    const timeout = setTimeout(
+      () => dispatch({ type: 'finishReveal' }),
+      timing.duration + LIFT_HOLD_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [state.phase, dispatch, lift, timing]);
+  return lift;
+}
+
+/** Segments `photo`, which is null while it loads, and reveals the result. */
+export function ProgressView({ photo }: { photo: Photo | null }) {
+  const { t } = useTranslation();
+  const { state, dispatch, batchPosition, skipPhoto, returnToCamera } = useReview();
+  const progress = useSegmentation(photo, dispatch);
+  const lift = useReveal();
+  const isRevealing = state.phase === 'revealing';
+  const status = isRevealing
+    ? t('capture.lifted', { count: getIncludedCutouts(state.cutouts).length })
+    : t('capture.lifting');
+  return (
+    <ColorSchemeOverride value="dark">
+      <ReviewLayout
+        title={t('capture.title')}
+        background="canvas"
+        stage={
+          <PhotoStage image={photo?.image ?? null} isFullWidth>
+            {(scale, image) => (
+              <LiftedCutouts image={image} scale={scale} cutouts={state.cutouts} lift={lift} />
+            )}
+          </PhotoStage>
+        }
+      >
+        <View style={styles.status}>
+          <Text aria-live="polite" variant="heading" isCentered>
+            {status}
+          </Text>
+          <ProgressBar label={status} fraction={isRevealing ? 1 : progress} style={styles.bar} />
+          <TextButton
+            label={t(batchPosition ? 'capture.skip' : 'common.cancel')}
+            variant="compactButton"
+            onPress={batchPosition ? skipPhoto : returnToCamera}
+          />
+        </View>
+      </ReviewLayout>
+    </ColorSchemeOverride>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As high as the shutter bar, so that the photo stays where the viewfinder showed it.
+  status: { minHeight: 130, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.lg },
+  bar: { width: 160 },
+});

@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+import type { SkPicture } from 'react-native-skia';
+import { runOnUIAsync } from 'react-native-worklets';
+
+/** Resolves once the UI thread has run what is queued for it. Drawing a disposed object throws. */
+export function waitForUiThread(): Promise<void> {
+  return runOnUIAsync(() => {
+    'worklet';
+  });
+}
+
+/** Disposes `picture`, recorded on the JavaScript thread, after it is replaced or unmounted. */
+export function useDeferredDisposal(picture: SkPicture): void {
+  useEffect(() => () => void waitForUiThread().then(() => picture.dispose()), [picture]);
+}

@@ -1,0 +1,41 @@
+import type { Mutex } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+
+import { loadPhoto, releasePhoto, type LoadPhotoResult } from '../../../cutout/loadPhoto';
+import type { Services } from '../../../services/services';
+import { useServices } from '../../../services/useServices';
+import { waitForUiThread } from './uiThread';
+
+type PhotoState = LoadPhotoResult | { status: 'loading' } | { status: 'fileError' };
+
+const LOADING: PhotoState = { status: 'loading' };
+
+/** Acquires `mutex` and loads the photo. The caller releases both. */
+async function acquirePhoto(services: Services, uri: string, mutex: Mutex): Promise<PhotoState> {
+  await mutex.acquire();
+  return loadPhoto(services, uri).catch(() => ({ status: 'fileError' }));
+}
+
+/** Keeps a photo decoded until unmount. It holds `mutex` meanwhile, since a photo takes 64 MiB. */
+export function usePhoto(uri: string, mutex: Mutex) {
+  const services = useServices();
+  const [photoState, setPhotoState] = useState<PhotoState>(LOADING);
+  const [attemptIndex, setAttemptIndex] = useState(0);
+
+  useEffect(() => {
+    const pendingState = acquirePhoto(services, uri, mutex);
+    void pendingState.then(setPhotoState);
+    return () => {
+      void Promise.all([pendingState, waitForUiThread()]).then(([state]) => {
+        if (state.status === 'loaded') releasePhoto(services, state.photo);
+        mutex.release();
+      });
+    };
+  }, [services, uri, mutex, attemptIndex]);
+
+  const reloadPhoto = () => {
+    setPhotoState(LOADING);
+    setAttemptIndex(attemptIndex + 1);
+  };
+  return { photoState, reloadPhoto };
+}

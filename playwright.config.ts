@@ -40,7 +40,7 @@ export default defineConfig({
     : {
         command: `npm run dev -- --port ${TEST_PORT}`,
         // Requesting the bundle makes the first, slow build part of the start-up.
-        url: `${baseURL}/dev/index.bundle?platform=web&dev=true&hot=false&lazy=false&transform.engine=hermes`,
+        url: `${baseURL}/dev/index.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes`,
         env: { EXPO_UNSTABLE_HEADLESS: '1' },
         timeout: 600_000,
       },

@@ -22,6 +22,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline input grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* react-native-safe-area-context reads the insets from this element's padding. */
       body > div[style*='safe-area-inset-top'] {
         padding: 50px 0 28px !important;
@@ -38,7 +42,7 @@
       // Benchmarks open `/app?production`, which has no development checks.
       const isDevelopment = location.search !== '?production';
       const bundle = document.createElement('script');
-      bundle.src = `/dev/index.bundle?platform=web&dev=${isDevelopment}&hot=false&lazy=false&transform.engine=hermes`;
+      bundle.src = `/dev/index.bundle?platform=web&dev=${isDevelopment}&hot=false&lazy=true&transform.engine=hermes`;
       document.body.append(bundle);
     </script>
   </body>

@@ -1,1 +1,26 @@
-export const boards = {};
+export const boards = {
+  new: 'New',
+  newBoard: 'New board',
+  createBoard: 'Create board',
+  defaultTitle: 'Board {{number}}',
+  titleField: 'Board title',
+  titlePlaceholder: 'Give your board a title',
+  aspects: { page: 'Page', square: 'Square', story: 'Story' },
+  today: 'Today',
+  yesterday: 'Yesterday',
+  copySuffix: ' copy',
+  renameBoard: 'Rename board',
+  saveTitle: 'Save',
+  empty: {
+    title: 'No boards yet',
+    message: 'Pick a page, then fill it with the stickers you love.',
+    action: 'Create a board',
+  },
+  menu: { label: 'More for {{title}}', rename: 'Rename', duplicate: 'Duplicate', delete: 'Delete' },
+  deletion: {
+    title: 'Delete this board?',
+    message: '“{{title}}” will be gone for good. Its stickers stay in your library.',
+    confirm: 'Delete board',
+    cancel: 'Keep it',
+  },
+};

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../services/useServices';
 import { useErrorToast } from '../../ui/useErrorToast';
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveAction } from '../../ui/useExclusiveAction';
 
 const MAX_PHOTO_COUNT = 30;
 
@@ -13,7 +13,7 @@ export function usePhotoPicker(onPick: (photoUris: string[]) => void) {
   const { photoPicker } = useServices();
   const { showError } = useErrorToast();
   const [isDenied, setIsDenied] = useState(false);
-  const { runTask: pickPhotos } = useExclusiveTask(async () => {
+  const [pickPhotos] = useExclusiveAction(async () => {
     const result = await photoPicker.pickPhotos(MAX_PHOTO_COUNT);
     if (result.status === 'picked') onPick(result.uris);
     if (result.status === 'denied') setIsDenied(true);

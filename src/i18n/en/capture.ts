@@ -115,8 +115,6 @@ export const capture = {
     title_one: '{{count}} sticker saved',
     title_other: '{{count}} stickers saved',
     message: 'Got them together? Add the details once, for all of them.',
-    confirm: 'Save details',
-    skip: 'Not now',
     discardTitle: 'Discard these details?',
     discardMessage: 'Your stickers stay in the library.',
   },

@@ -116,8 +116,6 @@ export const capture: typeof english = {
     title_one: '{{count}}枚を保存しました',
     title_other: '{{count}}枚を保存しました',
     message: '一緒に手に入れたなら、まとめて入力できます。',
-    confirm: '詳細を保存',
-    skip: 'あとで',
     discardTitle: '入力を破棄しますか？',
     discardMessage: 'ステッカーはライブラリに残ります。',
   },

@@ -11,8 +11,8 @@ import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { radii } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useErrorToast } from '../../../ui/useErrorToast';
+import { useExclusiveAction } from '../../../ui/useExclusiveAction';
 import { createThemedStyles, useTheme } from '../../../ui/useTheme';
-import { useExclusiveTask } from '../useExclusiveTask';
 import { FramingGuide } from './FramingGuide';
 import { ShutterBar } from './ShutterBar';
 import { useIsCameraActive } from './useIsCameraActive';
@@ -37,7 +37,7 @@ export function Viewfinder(props: ViewfinderProps) {
   const [isReady, setIsReady] = useState(false);
   if (isReady && !isActive) setIsReady(false);
 
-  const shutter = useExclusiveTask(async () => {
+  const [takePhoto, isTakingPhoto] = useExclusiveAction(async () => {
     playHaptic('lightImpact');
     await cameraRef.current
       ?.takePhoto()
@@ -63,8 +63,8 @@ export function Viewfinder(props: ViewfinderProps) {
         <FramingGuide />
       </View>
       <ShutterBar
-        isShutterEnabled={isReady && !shutter.isRunning}
-        onTakePhoto={shutter.runTask}
+        isShutterEnabled={isReady && !isTakingPhoto}
+        onTakePhoto={takePhoto}
         onPickPhotos={onPickPhotos}
       />
     </>

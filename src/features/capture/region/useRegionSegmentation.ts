@@ -5,9 +5,9 @@ import type { Rect } from '../../../cutout/rect';
 import { segmentRegion } from '../../../cutout/segmentSubjects';
 import { useServices } from '../../../services/useServices';
 import { playHaptic } from '../../../ui/haptics';
+import { useExclusiveAction } from '../../../ui/useExclusiveAction';
 import { useReview } from '../review/reviewContext';
 import type { SegmentationFailure } from '../review/reviewState';
-import { useExclusiveTask } from '../useExclusiveTask';
 
 /** Segments the region that `getBox` returns and adds the result to the review. Unmounting cancels. */
 export function useRegionSegmentation(photo: Photo, getBox: () => Rect) {
@@ -17,7 +17,7 @@ export function useRegionSegmentation(photo: Photo, getBox: () => Rect) {
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  const { runTask, isRunning } = useExclusiveTask(async () => {
+  const [segmentBox, isSegmenting] = useExclusiveAction(async () => {
     setFailure(null);
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -30,5 +30,5 @@ export function useRegionSegmentation(photo: Photo, getBox: () => Rect) {
       setFailure(result.status);
     }
   });
-  return { segmentBox: runTask, isSegmenting: isRunning, failure };
+  return { segmentBox, isSegmenting, failure };
 }

@@ -9,7 +9,7 @@ import type { RootNavigation } from '../../../navigation/routes';
 import { useCreateStickers } from '../../../queries/useStickerMutations';
 import { StorageWriteError } from '../../../storage/errors';
 import { useErrorToast } from '../../../ui/useErrorToast';
-import { useExclusiveTask } from '../useExclusiveTask';
+import { useExclusiveAction } from '../../../ui/useExclusiveAction';
 import { getIncludedCutouts, type DraftCutout, type ReviewAction } from './reviewState';
 import type { PhotoBatch } from './usePhotoBatch';
 
@@ -55,10 +55,10 @@ export function useSaveCutouts(
     navigation.navigate('Paywall', { reason: 'stickerLimit' });
   };
 
-  const { runTask, isRunning } = useExclusiveTask(() =>
+  const [saveCutouts, isSaving] = useExclusiveAction(() =>
     saveIncludedCutouts().catch((error: unknown) =>
       error instanceof StorageWriteError ? showStorageError() : showError(t('capture.saveFailed')),
     ),
   );
-  return { saveCutouts: runTask, isSaving: isRunning, savedCount };
+  return { saveCutouts, isSaving, savedCount };
 }

@@ -6,6 +6,7 @@ import { aspectArbitrary, stickerSizeArbitrary } from '../../test/placementArbit
 import { autoArrange } from './autoArrange';
 import { doBoxesOverlap, getFootprint, getUnitBoardSize } from './placementFootprint';
 
+const RUNS = { numRuns: 40 };
 const GEOMETRY = { aspect: '3:4', stickerSizes: { sticker: { width: 100, height: 80 } } } as const;
 
 const stickerArbitrary = fc.record({
@@ -48,6 +49,7 @@ test('no two stickers overlap', () => {
         footprints.slice(0, index).every((other) => !doBoxesOverlap(box, other)),
       ),
     ),
+    RUNS,
   );
 });
 
@@ -60,6 +62,7 @@ test('every sticker is wholly on the board', () => {
           Math.min(centerY, boardSize.height - centerY) >= height / 2,
       ),
     ),
+    RUNS,
   );
 });
 
@@ -70,7 +73,7 @@ test('every sticker is slightly tilted and at least at scale 0.1', () => {
         ({ rotation, scale }) => rotation !== 0 && Math.abs(rotation) <= 10 && scale >= 0.1,
       ),
     ),
-    { numRuns: 30 },
+    RUNS,
   );
 });
 

@@ -1,6 +1,6 @@
 import { maxBy, range, sum, sumBy } from 'es-toolkit';
 
-import type { Box } from './placementFootprint';
+import { doBoxesOverlap, type Box } from './placementFootprint';
 import type { Size } from './placementGeometry';
 
 const MAX_ROW_COUNT = 32;
@@ -9,6 +9,8 @@ const RELAXATION_PASS_COUNT = 3;
 const MAX_GROWTH_PER_PASS = 1.14;
 /** How far from the middle of its free space a box may settle, as a fraction of that space. */
 const POSITION_JITTER = 0.2;
+/** How far a box may move or grow on each side, as a fraction of its long edge. */
+const BOUNDS_MARGIN_RATIO = 0.45;
 
 const getRowWidth = (row: Size[]) => sumBy(row, (size) => size.width);
 const getRowHeight = (row: Size[]) => Math.max(...row.map((size) => size.height));
@@ -68,32 +70,68 @@ type Axis = typeof HORIZONTAL | typeof VERTICAL;
 /** Boxes that overlap by less than this only touch; the difference is a rounding error. */
 const CONTACT_EPSILON = 1e-9;
 
-/** Moves `box` along `axis` to `fraction` of the free space between its neighbours. */
-function slideBox(box: Box, boxes: Box[], area: Size, axis: Axis, fraction: number): void {
+/** A box with everything that can constrain it. */
+interface PackingCell {
+  box: Box;
+  /** The box never leaves this region, so only boxes with an overlapping region can touch it. */
+  bounds: Box;
+  neighbors: Box[];
+}
+
+function getBounds({ centerX, centerY, width, height }: Box, area: Size): Box {
+  const margin = Math.max(width, height) * BOUNDS_MARGIN_RATIO;
+  const left = Math.max(0, centerX - width / 2 - margin);
+  const right = Math.min(area.width, centerX + width / 2 + margin);
+  const top = Math.max(0, centerY - height / 2 - margin);
+  const bottom = Math.min(area.height, centerY + height / 2 + margin);
+  return {
+    centerX: (left + right) / 2,
+    centerY: (top + bottom) / 2,
+    width: right - left,
+    height: bottom - top,
+  };
+}
+
+function createCells(boxes: Box[], area: Size): PackingCell[] {
+  const cells = boxes.map<PackingCell>((box) => ({
+    box,
+    bounds: getBounds(box, area),
+    neighbors: [],
+  }));
+  cells.forEach((cell, index) => {
+    for (const other of cells.slice(index + 1)) {
+      if (!doBoxesOverlap(cell.bounds, other.bounds)) continue;
+      cell.neighbors.push(other.box);
+      other.neighbors.push(cell.box);
+    }
+  });
+  return cells;
+}
+
+/** Moves the box along `axis` to `fraction` of the free space between its neighbours. */
+function slideBox({ box, bounds, neighbors }: PackingCell, axis: Axis, fraction: number): void {
   const { center, length, crossCenter, crossLength } = axis;
-  let start = 0;
-  let end = area[length];
-  for (const other of boxes) {
+  let start = bounds[center] - bounds[length] / 2;
+  let end = bounds[center] + bounds[length] / 2;
+  for (const other of neighbors) {
     const crossDistance = Math.abs(other[crossCenter] - box[crossCenter]);
-    const contactDistance = (other[crossLength] + box[crossLength]) / 2;
-    if (other === box || crossDistance > contactDistance - CONTACT_EPSILON) continue;
+    if (crossDistance > (other[crossLength] + box[crossLength]) / 2 - CONTACT_EPSILON) continue;
     if (other[center] < box[center]) start = Math.max(start, other[center] + other[length] / 2);
     else end = Math.min(end, other[center] - other[length] / 2);
   }
   box[center] = start + box[length] / 2 + (end - start - box[length]) * fraction;
 }
 
-/** Scales `box` about its centre until it touches a neighbour or the edge of `area`. */
-function growBox(box: Box, boxes: Box[], area: Size): void {
+/** Scales the box about its centre until it touches a neighbour or its bounds. */
+function growBox({ box, bounds, neighbors }: PackingCell): void {
   const { centerX, centerY, width, height } = box;
   let growth = Math.min(
     MAX_GROWTH_PER_PASS,
-    (2 * Math.min(centerX, area.width - centerX)) / width,
-    (2 * Math.min(centerY, area.height - centerY)) / height,
+    (bounds.width - 2 * Math.abs(bounds.centerX - centerX)) / width,
+    (bounds.height - 2 * Math.abs(bounds.centerY - centerY)) / height,
   );
-  for (const other of boxes) {
+  for (const other of neighbors) {
     const growthX = (2 * Math.abs(other.centerX - centerX) - other.width) / width;
-    if (growthX >= growth || other === box) continue;
     const growthY = (2 * Math.abs(other.centerY - centerY) - other.height) / height;
     growth = Math.min(growth, Math.max(growthX, growthY));
   }
@@ -106,14 +144,14 @@ function growBox(box: Box, boxes: Box[], area: Size): void {
  * overlap: they start in rows, then each repeatedly moves into its free space and grows.
  */
 export function packBoxes(sizes: Size[], area: Size, random: () => number): Box[] {
-  const boxes = packInRows(sizes, area);
+  const cells = createCells(packInRows(sizes, area), area);
   const getFraction = () => 0.5 + (2 * random() - 1) * POSITION_JITTER;
   for (let pass = 0; pass < RELAXATION_PASS_COUNT; pass++) {
-    for (const box of boxes) {
-      slideBox(box, boxes, area, HORIZONTAL, getFraction());
-      slideBox(box, boxes, area, VERTICAL, getFraction());
-      growBox(box, boxes, area);
+    for (const cell of cells) {
+      slideBox(cell, HORIZONTAL, getFraction());
+      slideBox(cell, VERTICAL, getFraction());
+      growBox(cell);
     }
   }
-  return boxes;
+  return cells.map(({ box }) => box);
 }

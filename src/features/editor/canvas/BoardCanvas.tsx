@@ -3,14 +3,15 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { Canvas, ClipOp, Picture, type SkCanvas } from 'react-native-skia';
 
+import { usePictureDisposal } from '../../../components/usePictureDisposal';
 import type { Size } from '../../../domain/placementGeometry';
 import { getVisibleBoardRect, type Rect } from '../../../domain/viewport';
 import { drawBoard } from '../../../rendering/drawBoard';
+import { recordPicture } from '../../../rendering/recordPicture';
 import { radii, spacing } from '../../../ui/theme';
 import type { BoardGesture } from '../gesture/boardGesture';
 import type { BoardValues } from './boardValues';
 import { drawBoardShadow, drawGuides, drawSelectionFrame } from './drawOverlays';
-import { recordPicture, usePictureDisposal } from './pictures';
 import type { PlacementItem } from './sceneItems';
 import { useBoardLayers } from './useBoardLayers';
 import type { Selection } from './useSelection';

@@ -1,9 +1,10 @@
 import { useDerivedValue, useReducedMotion } from 'react-native-reanimated';
 
+import { usePictureDisposal } from '../../../components/usePictureDisposal';
 import type { Size } from '../../../domain/placementGeometry';
 import { drawBoard } from '../../../rendering/drawBoard';
+import { recordPicture } from '../../../rendering/recordPicture';
 import type { BoardValues } from './boardValues';
-import { recordPicture, usePictureDisposal } from './pictures';
 import { computeSceneItems, type PlacementItem } from './sceneItems';
 
 const UNFOCUSED_OPACITY = 0.4;

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
-import { StickerImage } from '../../../components/StickerImage';
+import { useOpenCapture } from '../../../components/useOpenCapture';
 import { MAX_PLACEMENT_COUNT } from '../../../domain/placement';
 import type { Sticker } from '../../../domain/sticker';
 import { getStickerLabel } from '../../../i18n/formatting';
 import { useServices } from '../../../services/useServices';
 import { playHaptic } from '../../../ui/haptics';
 import { Sheet } from '../../../ui/Sheet';
-import { Touchable } from '../../../ui/Touchable';
 import { useErrorToast } from '../../../ui/useErrorToast';
 import type { EditorStore } from '../state/editorStore';
+import { StickerPicker } from './StickerPicker';
 
 interface AddStickerSheetProps {
   isOpen: boolean;
@@ -29,7 +29,8 @@ export function AddStickerSheet({
   onClose,
 }: AddStickerSheetProps) {
   const { t, i18n } = useTranslation();
-  const { createId, files } = useServices();
+  const { createId } = useServices();
+  const openCapture = useOpenCapture();
   const { showError } = useErrorToast();
 
   const addSticker = (sticker: Sticker) => {
@@ -37,6 +38,8 @@ export function AddStickerSheet({
       showError(t('editor.boardFull', { maxPlacementCount: MAX_PLACEMENT_COUNT }));
       return;
     }
+    // The keyboard pushes the sheet over the board, where the sticker lands.
+    Keyboard.dismiss();
     playHaptic('lightImpact');
     const name = getStickerLabel(sticker, t, i18n.language);
     AccessibilityInfo.announceForAccessibility(t('editor.stickerAdded', { name }));
@@ -51,20 +54,7 @@ export function AddStickerSheet({
       hasScrim={false}
       height={height}
     >
-      <View style={{ flexDirection: 'row', flexWrap: 'wrap' }}>
-        {stickers.map((sticker) => (
-          <Touchable
-            key={sticker.id}
-            label={getStickerLabel(sticker, t, i18n.language)}
-            onPress={() => addSticker(sticker)}
-          >
-            <StickerImage
-              uri={files.getDocumentUri(sticker.thumbPath)}
-              style={{ width: 64, height: 64 }}
-            />
-          </Touchable>
-        ))}
-      </View>
+      <StickerPicker stickers={stickers} onPick={addSticker} onCapture={openCapture} />
     </Sheet>
   );
 }

@@ -1,0 +1,195 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { AppState } from 'react-native';
+
+import {
+  fireTouches,
+  getPlacementElement,
+  openBoard,
+  performAccessibilityAction,
+  performGesture,
+  readSavedPlacements,
+} from '../../../test/editorHelpers';
+import { pressButton, renderApp } from '../../../test/renderApp';
+import type { BoardSeed } from '../../../test/seedCollection';
+import { deleteBoard } from '../../storage/boardRepository';
+
+const CENTER = { x: 0.5, y: 0.5 };
+const TARGET = { x: 0.7, y: 0.2 };
+
+async function renderEditor(placements: BoardSeed['placements'] = [{ stickerIndex: 0 }]) {
+  const { services, storage, boards } = await renderApp({
+    stickers: [{ name: 'Daisy' }, { name: 'Fox', sample: 'fox' }],
+    boards: [{ title: 'Spring', placements }],
+  });
+  await openBoard('Spring');
+  return { services, readPlacements: () => readSavedPlacements(storage, boards[0].id) };
+}
+
+function expectDaisyValue(text: RegExp): void {
+  expect(getPlacementElement('Daisy')).toHaveAccessibilityValue({ text });
+}
+
+test('an empty board shows a hint', async () => {
+  await renderEditor([]);
+
+  expect(screen.getByText('A fresh page')).toBeOnTheScreen();
+});
+
+test('a board that no longer exists says so', async () => {
+  const { storage, boards } = await renderApp({ boards: [{ title: 'Spring' }] });
+  await screen.findByRole('button', { name: 'Spring' });
+  await deleteBoard(storage, boards[0].id);
+
+  await pressButton('Spring');
+
+  expect(await screen.findByText('This board is gone')).toBeOnTheScreen();
+});
+
+describe('Add sticker', () => {
+  test('adds and selects the sticker that a search found', async () => {
+    await renderEditor();
+    await pressButton('Add sticker');
+    await userEvent.paste(await screen.findByLabelText(/Search/), 'fox');
+    await waitFor(() => expect(screen.getAllByTestId('sticker-cell')).toHaveLength(1));
+
+    await userEvent.press(screen.getByTestId('sticker-cell'));
+    await pressButton('Done');
+
+    expect(getPlacementElement('Fox')).toBeSelected();
+  });
+
+  test('explains that a board with 200 stickers is full', async () => {
+    await renderEditor(range(200).map(() => ({ stickerIndex: 0, scale: 0.1 })));
+    await pressButton('Add sticker');
+
+    await userEvent.press((await screen.findAllByTestId('sticker-cell'))[0]);
+
+    expect(await screen.findByText(/holds up to 200 stickers/)).toBeOnTheScreen();
+  });
+});
+
+describe('gestures', () => {
+  test('a drag changes the draft only when it ends', async () => {
+    await renderEditor();
+    await fireTouches('Down', [CENTER]);
+    await fireTouches('Move', [TARGET]);
+    expectDaisyValue(/^50% across, 50% down/);
+
+    await fireTouches('Up', [TARGET]);
+
+    expectDaisyValue(/^70% across, 20% down/);
+  });
+
+  test('a cancelled drag changes nothing', async () => {
+    await renderEditor();
+    await fireTouches('Down', [CENTER]);
+    await fireTouches('Move', [TARGET]);
+
+    await fireTouches('Cancel', [TARGET]);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
+
+  test('Unlock on the lock toast selects the sticker', async () => {
+    await renderEditor([{ stickerIndex: 0, locked: true }]);
+    await performGesture([CENTER]);
+
+    await pressButton('Unlock');
+
+    expect(getPlacementElement('Daisy')).toBeSelected();
+  });
+});
+
+describe('saving', () => {
+  test('an edit followed at once by Back is there on reopening', async () => {
+    await renderEditor();
+    await performGesture([CENTER], [TARGET]);
+
+    await pressButton('Back');
+    await openBoard('Spring');
+
+    expectDaisyValue(/^70% across, 20% down/);
+  });
+
+  test('moving to the background saves at once', async () => {
+    const { readPlacements } = await renderEditor();
+    await performGesture([CENTER], [TARGET]);
+
+    await act(async () => {
+      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+        listener('background');
+      }
+    });
+
+    expect(await readPlacements()).toMatchObject([{ x: expect.closeTo(0.7) }]);
+  });
+
+  test('a failed save shows "Not enough storage" and returns to the saved state', async () => {
+    const { services } = await renderEditor();
+    const database = await services.openDatabase();
+    jest.spyOn(database, 'runStatement').mockRejectedValue(new Error('database or disk is full'));
+
+    await performGesture([CENTER], [TARGET]);
+
+    expect(await screen.findByText('Not enough storage')).toBeOnTheScreen();
+    expect(screen.getByText('Last change undone')).toBeOnTheScreen();
+    expectDaisyValue(/^50% across, 50% down/);
+  });
+});
+
+test("Android's back button clears the selection before it leaves", async () => {
+  const { services } = await renderEditor();
+  await performGesture([CENTER]);
+
+  await act(async () => expect(services.backButton.pressButton()).toBe(true));
+
+  expect(getPlacementElement('Daisy')).not.toBeSelected();
+  expect(services.backButton.pressButton()).toBe(false);
+});
+
+test('Auto-arrange is one undo step', async () => {
+  await renderEditor([{ stickerIndex: 0 }, { stickerIndex: 1 }]);
+  await pressButton('Auto-arrange');
+  expect(getPlacementElement('Daisy')).not.toHaveAccessibilityValue({ text: /rotated 0°/ });
+
+  await pressButton('Undo');
+
+  expectDaisyValue(/^50% across, 50% down, size 100%, rotated 0°/);
+});
+
+describe('accessibility actions', () => {
+  test('move, rotate and resize a sticker', async () => {
+    await renderEditor();
+
+    for (const action of ['moveLeft', 'moveDown', 'rotateRight', 'enlarge']) {
+      await performAccessibilityAction('Daisy', action);
+    }
+
+    expectDaisyValue(/^45% across, 55% down, size 120%, rotated 15°$/);
+  });
+
+  test('reorder and delete stickers', async () => {
+    const { readPlacements } = await renderEditor([
+      { id: 'daisy', stickerIndex: 0 },
+      { id: 'fox', stickerIndex: 1 },
+    ]);
+
+    await performAccessibilityAction('Daisy', 'bringForward');
+    await performAccessibilityAction('Fox', 'delete');
+
+    await screen.findByText('Saved');
+    expect(await readPlacements()).toMatchObject([{ id: 'daisy', z: 1 }]);
+  });
+
+  test('of a locked sticker are only Select and Unlock', async () => {
+    await renderEditor();
+
+    await performAccessibilityAction('Daisy', 'lock');
+
+    expect(getPlacementElement('Daisy, locked').props.accessibilityActions).toEqual([
+      { name: 'activate', label: 'Select' },
+      { name: 'unlock', label: 'Unlock' },
+    ]);
+  });
+});

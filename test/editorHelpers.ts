@@ -1,0 +1,57 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+
+import type { Point } from '../src/domain/placementGeometry';
+import { computeEditorLayout } from '../src/features/editor/editorLayout';
+import { getBoard } from '../src/storage/boardRepository';
+import type { Storage } from '../src/storage/storage';
+import { spacing } from '../src/ui/theme';
+import { pressButton } from './renderApp';
+
+// On the phone, gesture-handler's native module installs this function.
+Object.assign(globalThis, { _setGestureStateSync: () => undefined });
+
+export async function openBoard(title: string): Promise<void> {
+  await pressButton(title);
+  await screen.findByTestId('board');
+}
+
+export function getPlacementElement(name: string) {
+  return within(screen.getByTestId('board')).getByRole('button', { name });
+}
+
+export function performAccessibilityAction(name: string, actionName: string): Promise<void> {
+  return fireEvent(getPlacementElement(name), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+export async function readSavedPlacements(storage: Storage, boardId: string) {
+  return (await getBoard(storage, boardId))!.placements;
+}
+
+/** Converts fractions of an unzoomed 3:4 board to screen points. */
+function toTouches(boardPoints: Point[]) {
+  const insets = { top: 0, bottom: spacing.md };
+  const { stage, boardSize } = computeEditorLayout(initialWindowMetrics!.frame, insets, '3:4');
+  return boardPoints.map(({ x, y }, id) => ({
+    id,
+    x: stage.x + stage.width / 2 + (x - 0.5) * boardSize.width,
+    y: stage.y + stage.height / 2 + (y - 0.5) * boardSize.height,
+  }));
+}
+
+/** Delivers a touch event as gesture-handler does. `boardPoints` are fractions of the board. */
+export async function fireTouches(phase: 'Down' | 'Move' | 'Up' | 'Cancel', boardPoints: Point[]) {
+  const { config } = getByGestureTestId('board-gesture') as unknown as {
+    config: Record<string, (event: object) => void>;
+  };
+  await act(async () => config[`onTouches${phase}`]({ changedTouches: toTouches(boardPoints) }));
+}
+
+export async function performGesture(startPoints: Point[], endPoints = startPoints): Promise<void> {
+  await fireTouches('Down', startPoints);
+  await fireTouches('Move', endPoints);
+  await fireTouches('Up', endPoints);
+}

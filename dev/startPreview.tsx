@@ -4,6 +4,7 @@ import { clear as clearFiles } from 'idb-keyval';
 import { TextInput } from 'react-native';
 
 import { App } from '../src/App';
+import { formatAppLink } from '../src/domain/appLink';
 import { seedCollection, type CollectionSeed } from '../test/seedCollection';
 import { INITIAL_STATE, previewState, type PreviewState } from './previewState';
 import { SAMPLE_COLLECTION } from './sampleCollection';
@@ -29,6 +30,7 @@ const preview = {
   loadSampleCollection: () => relaunchApp({ shouldReset: true, seed: SAMPLE_COLLECTION }),
   resetApp: () => relaunchApp({ shouldReset: true }),
   pressBackButton: () => services.backButton.pressButton(),
+  tapWidget,
 };
 
 declare global {
@@ -36,6 +38,11 @@ declare global {
     /** Used by the controls beside the phone frame and by the browser tests. */
     preview: typeof preview;
   }
+}
+
+function tapWidget(): void {
+  const { widget } = previewState.getState();
+  services.links.deliverUrl(formatAppLink(widget?.kind === 'board' ? widget : { kind: 'widget' }));
 }
 
 function relaunchApp(request: LaunchRequest): void {

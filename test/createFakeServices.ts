@@ -11,6 +11,7 @@ import { FakeBilling } from './fakes/FakeBilling';
 import { FakeCamera } from './fakes/FakeCamera';
 import { FakeFileStore } from './fakes/FakeFileStore';
 import { FakeIncomingFiles } from './fakes/FakeIncomingFiles';
+import { FakeLinks } from './fakes/FakeLinks';
 import { FakePhotoLibrary, FakePhotoPicker } from './fakes/fakePhotos';
 import { FakePlatformSegmenter } from './fakes/FakePlatformSegmenter';
 import { FakeShareSheet } from './fakes/FakeShareSheet';
@@ -47,6 +48,7 @@ export function createFakeServices() {
     segmentationModel: new WasmSegmentationModel(ort, () => files.readAsset(stickerModel)),
     shareSheet: new FakeShareSheet(files),
     incomingFiles: new FakeIncomingFiles(),
+    links: new FakeLinks(),
     archiver: new FakeArchiver(files),
     billing: new FakeBilling(),
     adsAndAnalytics: new FakeAdsAndAnalytics(),

@@ -9,6 +9,7 @@ import { FakeAdsAndAnalytics } from '../../test/fakes/FakeAdsAndAnalytics';
 import { FakeArchiver } from '../../test/fakes/FakeArchiver';
 import { FakeBackButton } from '../../test/fakes/FakeBackButton';
 import { FakeIncomingFiles } from '../../test/fakes/FakeIncomingFiles';
+import { FakeLinks } from '../../test/fakes/FakeLinks';
 import { FakePlatformSegmenter } from '../../test/fakes/FakePlatformSegmenter';
 import { WasmSegmentationModel } from '../../test/fakes/WasmSegmentationModel';
 import { previewState } from '../previewState';
@@ -63,6 +64,7 @@ export function createBrowserServices() {
       pickFile: async () => (await chooseFiles(files, '', 1)).at(0) ?? null,
       releaseFile: (uri: string) => files.deleteFile(uri),
     }),
+    links: new FakeLinks(),
     archiver: new FakeArchiver(files),
     billing: new BrowserBilling(),
     adsAndAnalytics: Object.assign(new FakeAdsAndAnalytics(), { Banner: BrowserBanner }),

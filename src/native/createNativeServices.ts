@@ -12,6 +12,7 @@ import { configuration } from './configuration';
 import { openDatabase } from './database';
 import { fileStore } from './fileStore';
 import { incomingFiles } from './incomingFiles';
+import { links } from './links';
 import { photoLibrary } from './photoLibrary';
 import { photoNormalizer } from './photoNormalizer';
 import { createPhotoPicker } from './photoPicker';
@@ -51,6 +52,7 @@ export function createNativeServices(): Services {
     segmentationModel: createSegmentationModel(),
     shareSheet,
     incomingFiles,
+    links,
     archiver,
     billing: createBilling({ productId, androidPackageName }),
     adsAndAnalytics: { ...createAds(configuration.bannerUnitId), ...analytics },

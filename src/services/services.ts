@@ -5,6 +5,7 @@ import type { Camera } from './camera';
 import type { Database } from './database';
 import type { FileStore } from './fileStore';
 import type { IncomingFiles, ShareSheet } from './fileTransfer';
+import type { Links } from './links';
 import type { PhotoLibrary, PhotoNormalizer, PhotoPicker } from './photos';
 import type { PlatformSegmenter, SegmentationModel } from './segmentation';
 import type { Widget } from './widget';
@@ -33,6 +34,7 @@ export interface Services {
   segmentationModel: SegmentationModel;
   shareSheet: ShareSheet;
   incomingFiles: IncomingFiles;
+  links: Links;
   archiver: Archiver;
   billing: Billing;
   adsAndAnalytics: AdsAndAnalytics;

@@ -5,7 +5,13 @@ export const queryKeys = {
   boardList: ['boards', 'list'],
   getBoardKey: (boardId: string) => ['boards', 'detail', boardId],
   getBoardsUsingStickersKey: (stickerIds: string[]) => ['boards', 'usingStickers', stickerIds],
+  getHueKey: (thumbPath: string) => ['hue', thumbPath],
+  getPreviewKey: (...inputs: unknown[]) => ['preview', ...inputs],
+  getExportKey: (...inputs: unknown[]) => ['export', ...inputs],
   settings: ['settings'],
   entitlement: ['entitlement'],
+  subscriptionVerification: ['subscriptionVerification'],
+  product: ['product'],
+  adPrivacyForm: ['adPrivacyForm'],
   storageUsed: ['storageUsed'],
 } as const;

@@ -1,9 +1,15 @@
+import { useEntitlementSync } from '../features/paywall/useEntitlementSync';
+import { useAnalyticsSync } from '../features/settings/useAnalyticsSync';
+import { useWidgetSync } from '../features/widget/useWidgetSync';
 import { useSnapshotRefresh } from '../queries/useSnapshotRefresh';
 import { useLanguageSync } from './useLanguageSync';
 
 /** Hosts the hooks that run for as long as the collection is open. */
 export function BackgroundTasks() {
   useLanguageSync();
+  useAnalyticsSync();
+  useEntitlementSync();
   useSnapshotRefresh();
+  useWidgetSync();
   return null;
 }

@@ -1,1 +1,45 @@
-export const paywall = {};
+export const paywall = {
+  title: 'Room for every sticker',
+  twoLineTitle: 'Room for\nevery sticker',
+  reasons: {
+    stickerLimit: 'You’ve reached {{stickerLimit}} free stickers',
+    boardLimit: 'You’ve reached {{boardLimit}} free boards',
+    outlineColor: 'That outline colour comes with Pro',
+    outlineWidth: 'Any thickness comes with Pro',
+    pattern: 'That pattern comes with Pro',
+    photoBackground: 'Photo backgrounds come with Pro',
+    exportLogo: 'Pro exports have no logo',
+    upgrade: 'Sticker Board Pro',
+  },
+  alreadyPro: 'You have Sticker Board Pro',
+  benefits: {
+    unlimited: {
+      title: 'Unlimited stickers and boards',
+      detail: 'Free holds {{stickerLimit}} stickers and {{boardLimit}} boards',
+    },
+    styles: {
+      title: 'Every outline and pattern',
+      detail: '{{colorCount}} colours, any thickness, {{patternCount}} patterns',
+    },
+    photos: {
+      title: 'Your photos as backgrounds',
+      detail: 'Decorate your laptop lid or a holiday view',
+    },
+    noLogo: { title: 'No logo, no ads', detail: 'Exports show only your board' },
+  },
+  loadingPrice: 'Loading the price',
+  monthlyPrice: '{{displayPrice}} a month',
+  renewal: 'Renews monthly. Cancel any time.',
+  subscribe: 'Subscribe',
+  restore: 'Restore purchases',
+  restoring: 'Restoring…',
+  manage: 'Manage subscription',
+  legal: { terms: 'Terms', privacy: 'Privacy' },
+  activated: 'Sticker Board Pro is active',
+  cancelled: 'Cancelled. You haven’t been charged.',
+  pending: 'Waiting for approval. Pro starts as soon as the payment goes through.',
+  refused: 'The store couldn’t complete the purchase.',
+  nothingToRestore: 'No subscription found for this account',
+  unavailable: 'Store unavailable, try again online',
+  notSaved: 'Not enough storage. Your purchase is safe: free up some space, then restore it.',
+};

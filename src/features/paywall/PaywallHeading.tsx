@@ -1,0 +1,53 @@
+import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { FREE_BOARD_LIMIT, FREE_STICKER_LIMIT, type PaywallReason } from '../../domain/freeTier';
+import { Text } from '../../ui/Text';
+import { radii, spacing } from '../../ui/theme';
+import { createThemedStyles, useTheme } from '../../ui/useTheme';
+
+const SHORT_WINDOW_HEIGHT = 700;
+
+interface PaywallHeadingProps {
+  reason: PaywallReason;
+  isAlreadyPro: boolean;
+}
+
+export function PaywallHeading({ reason, isAlreadyPro }: PaywallHeadingProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const ReasonIcon = isAlreadyPro || reason === 'upgrade' ? SealCheckIcon : LockKeyIcon;
+  const limits = { stickerLimit: FREE_STICKER_LIMIT, boardLimit: FREE_BOARD_LIMIT };
+  return (
+    <View style={styles.heading}>
+      <View style={styles.reason}>
+        <ReasonIcon size={16} weight="fill" color={colors.accent} />
+        <Text variant="label" color="accent" style={styles.reasonText}>
+          {isAlreadyPro ? t('paywall.alreadyPro') : t(`paywall.reasons.${reason}`, limits)}
+        </Text>
+      </View>
+      <Text role="heading" variant={isShortWindow ? 'title' : 'display'}>
+        {t(isShortWindow ? 'paywall.title' : 'paywall.twoLineTitle')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  heading: { alignItems: 'flex-start', gap: spacing.sm },
+  reason: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.board,
+    backgroundColor: colors.accentSubtle,
+  },
+  reasonText: { flexShrink: 1 },
+}));

@@ -1,0 +1,43 @@
+import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMedium';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
+import { useTheme } from '../../ui/useTheme';
+import type { StoreNotice } from './useStoreActions';
+
+const APPEARANCES = {
+  cancelled: { NoticeIcon: InfoIcon, color: 'textSecondary' },
+  nothingToRestore: { NoticeIcon: InfoIcon, color: 'textSecondary' },
+  pending: { NoticeIcon: HourglassMediumIcon, color: 'accent' },
+  unavailable: { NoticeIcon: WifiSlashIcon, color: 'danger' },
+  refused: { NoticeIcon: WarningCircleIcon, color: 'danger' },
+  notSaved: { NoticeIcon: WarningCircleIcon, color: 'danger' },
+} as const;
+
+export function StoreNoticeLine({ notice }: { notice: StoreNotice }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { NoticeIcon, color } = APPEARANCES[notice.status];
+  const storeMessage = notice.status === 'refused' ? notice.message : '';
+  const message = storeMessage || t(`paywall.${notice.status}`);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <View role="alert" style={styles.notice}>
+      <NoticeIcon size={18} weight="bold" color={colors[color]} />
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.4} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { flexShrink: 1 },
+});

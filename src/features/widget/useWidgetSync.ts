@@ -1,0 +1,30 @@
+import { noop } from 'es-toolkit';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useWidgetBoard } from '../../queries/useWidgetBoard';
+import { useServices } from '../../services/useServices';
+
+/**
+ * Updates the home-screen widget at launch and whenever its content changes. After a failed update
+ * the widget keeps its previous content until the next one.
+ */
+export function useWidgetSync(): void {
+  const { t } = useTranslation();
+  const { widget, files } = useServices();
+  const board = useWidgetBoard();
+  const isUnset = board === null;
+  const message = t('widget.chooseBoard');
+  const { id: boardId, title = '', snapshotPath } = board ?? {};
+
+  useEffect(() => {
+    if (isUnset) widget.updateWidget({ kind: 'unset', message }).catch(noop);
+  }, [isUnset, message, widget]);
+
+  useEffect(() => {
+    // A new board has no snapshot until the background refresh has rendered one.
+    if (!boardId || !snapshotPath) return;
+    const snapshotUri = files.getDocumentUri(snapshotPath);
+    widget.updateWidget({ kind: 'board', boardId, title, snapshotUri }).catch(noop);
+  }, [boardId, files, snapshotPath, title, widget]);
+}

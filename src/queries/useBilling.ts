@@ -5,7 +5,7 @@ import type { SubscriptionStatus } from '../domain/entitlement';
 import type { Billing } from '../services/billing';
 import { useServices } from '../services/useServices';
 import { queryKeys } from './queryKeys';
-import { useSaveSubscription } from './useEntitlement';
+import { useSaveEntitlement } from './useEntitlement';
 
 const STORE_TIMEOUT_MS = 10_000;
 /** Restoring can wait for the user to sign in to the store. */
@@ -13,6 +13,12 @@ const RESTORE_TIMEOUT_MS = 60_000;
 
 function fetchProduct(billing: Billing) {
   return withTimeout(() => billing.fetchProduct(), STORE_TIMEOUT_MS);
+}
+
+function useSaveSubscription() {
+  const { mutateAsync: saveEntitlement } = useSaveEntitlement();
+  return (subscription: SubscriptionStatus) =>
+    saveEntitlement({ ...subscription, lastVerifiedAt: new Date().toISOString() });
 }
 
 /** The subscription's price, fetched anew for each Paywall. Fails if the store is unavailable. */
@@ -24,7 +30,7 @@ export function useProduct() {
 /** Saves the store's current answer. A failure or a timeout leaves the entitlement unchanged. */
 export function useSubscriptionVerification() {
   const { billing } = useServices();
-  const { mutateAsync: saveSubscription } = useSaveSubscription();
+  const saveSubscription = useSaveSubscription();
   return useQuery({
     queryKey: queryKeys.subscriptionVerification,
     queryFn: async ({ signal }) => {
@@ -39,7 +45,7 @@ export function useSubscriptionVerification() {
 /** Saves a purchased subscription, and discards the answer of any verification in flight. */
 export function useSavePurchase() {
   const queryClient = useQueryClient();
-  const { mutateAsync: saveSubscription } = useSaveSubscription();
+  const saveSubscription = useSaveSubscription();
   return useMutation({
     mutationFn: async (subscription: SubscriptionStatus) => {
       await queryClient.cancelQueries({ queryKey: queryKeys.subscriptionVerification });

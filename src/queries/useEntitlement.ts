@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { Entitlement, SubscriptionStatus } from '../domain/entitlement';
+import type { Entitlement } from '../domain/entitlement';
 import { getEntitlement, saveEntitlement } from '../storage/entitlementRepository';
 import { queryKeys } from './queryKeys';
 import { useStorage } from './useStorage';
@@ -15,15 +15,12 @@ export function useEntitlement(): Entitlement {
   return data ?? storage.initialEntitlement;
 }
 
-/** Saves an answer from the store as the entitlement. */
-export function useSaveSubscription() {
+export function useSaveEntitlement() {
   const storage = useStorage();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: async (subscription: SubscriptionStatus) => {
-      const entitlement = { ...subscription, lastVerifiedAt: new Date().toISOString() };
-      await saveEntitlement(storage, entitlement);
-      queryClient.setQueryData(queryKeys.entitlement, entitlement);
-    },
+    mutationFn: (entitlement: Entitlement) => saveEntitlement(storage, entitlement),
+    onSuccess: (_result, entitlement) =>
+      queryClient.setQueryData(queryKeys.entitlement, entitlement),
   });
 }

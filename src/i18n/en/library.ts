@@ -46,8 +46,7 @@ export const library = {
     title_one: 'Tag {{count}} sticker',
     title_other: 'Tag {{count}} stickers',
     hint: 'Tags such as Travel or To swap become filters in your library.',
-    partialTag: '{{tag}} · {{taggedCount}}',
-    partialTagLabel: '{{tag}}, on {{taggedCount}} of {{stickerCount}}',
+    partialTag: '{{tag}}, on {{taggedCount}} of {{stickerCount}}',
     unchanged: 'Choose tags',
     add_one: 'Add {{count}} tag',
     add_other: 'Add {{count}} tags',
@@ -85,6 +84,7 @@ export const library = {
   },
   fields: {
     name: 'Name',
+    editName: 'Edit name',
     namePlaceholder: 'Name this sticker',
     shop: 'Shop',
     shopPlaceholder: 'Where you got it',
@@ -121,16 +121,13 @@ export const library = {
     share: 'Share as PNG',
     shareFailed: 'The sticker couldn’t be shared. Try again.',
     delete: 'Delete this sticker',
+    saved: 'Saved',
     unsaved: 'Your changes aren’t saved yet.',
     discard: {
       title: 'Leave without saving?',
       message: 'There isn’t enough storage to save your changes. Free up some space to keep them.',
       confirm: 'Discard changes',
       cancel: 'Keep editing',
-    },
-    missing: {
-      title: 'This sticker is gone',
-      message: 'It is no longer in your library.',
     },
   },
 };

@@ -48,8 +48,7 @@ export const library: typeof english = {
     title_one: '{{count}}枚にタグを付ける',
     title_other: '{{count}}枚にタグを付ける',
     hint: '「旅行」「交換用」などのタグで、ライブラリを絞り込めます。',
-    partialTag: '{{tag}} · {{taggedCount}}',
-    partialTagLabel: '{{tag}}、{{stickerCount}}枚中{{taggedCount}}枚',
+    partialTag: '{{tag}}、{{stickerCount}}枚中{{taggedCount}}枚',
     unchanged: 'タグを選んでください',
     add_one: 'タグを{{count}}個追加',
     add_other: 'タグを{{count}}個追加',
@@ -89,6 +88,7 @@ export const library: typeof english = {
   },
   fields: {
     name: '名前',
+    editName: '名前を編集',
     namePlaceholder: '名前を付ける',
     shop: 'お店',
     shopPlaceholder: '手に入れた場所',
@@ -125,16 +125,13 @@ export const library: typeof english = {
     share: 'PNGで共有',
     shareFailed: '共有できませんでした。もう一度お試しください。',
     delete: 'このステッカーを削除',
+    saved: '保存済み',
     unsaved: '変更はまだ保存されていません。',
     discard: {
       title: '保存せずに戻りますか？',
       message: '空き容量が足りないため、変更を保存できません。残すには空き容量を増やしてください。',
       confirm: '変更を破棄',
       cancel: '編集を続ける',
-    },
-    missing: {
-      title: 'ステッカーが見つかりません',
-      message: 'このステッカーはライブラリにありません。',
     },
   },
 };

@@ -4,12 +4,14 @@ import { BoardsScreen } from '../features/boards/BoardsScreen';
 import { ExchangeScreen } from '../features/exchange/ExchangeScreen';
 import { LibraryScreen } from '../features/library/LibraryScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { useAppLinks } from '../features/widget/useAppLinks';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
+  useAppLinks();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -4,6 +4,7 @@ import { withTimeout } from 'es-toolkit';
 import type { SubscriptionStatus } from '../domain/entitlement';
 import type { Billing } from '../services/billing';
 import { useServices } from '../services/useServices';
+import { StorageWriteError } from '../storage/errors';
 import { queryKeys } from './queryKeys';
 import { useSaveEntitlement } from './useEntitlement';
 
@@ -13,6 +14,11 @@ const RESTORE_TIMEOUT_MS = 60_000;
 
 function fetchProduct(billing: Billing) {
   return withTimeout(() => billing.fetchProduct(), STORE_TIMEOUT_MS);
+}
+
+/** Returns the cause of a rejected purchase or restore. */
+export function getStoreFailure(error: unknown): 'notSaved' | 'unavailable' {
+  return error instanceof StorageWriteError ? 'notSaved' : 'unavailable';
 }
 
 function useSaveSubscription() {
@@ -54,7 +60,7 @@ export function useSavePurchase() {
   });
 }
 
-/** Rejects if the store is unavailable, or with `StorageWriteError` if saving the purchase fails. */
+/** Shows the store's payment sheet, and saves a purchase even if the caller has unmounted. */
 export function usePurchaseSubscription() {
   const { billing, adsAndAnalytics } = useServices();
   const { mutateAsync: savePurchase } = useSavePurchase();
@@ -72,7 +78,7 @@ export function usePurchaseSubscription() {
   });
 }
 
-/** Resolves with true if the store has a subscription. Rejects as `usePurchaseSubscription` does. */
+/** Resolves with true if the store has a subscription. */
 export function useRestorePurchases() {
   const { billing } = useServices();
   const queryClient = useQueryClient();

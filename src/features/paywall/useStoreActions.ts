@@ -1,7 +1,10 @@
 import { useState } from 'react';
 
-import { usePurchaseSubscription, useRestorePurchases } from '../../queries/useBilling';
-import { StorageWriteError } from '../../storage/errors';
+import {
+  getStoreFailure,
+  usePurchaseSubscription,
+  useRestorePurchases,
+} from '../../queries/useBilling';
 import { useExclusiveAction } from '../../ui/useExclusiveAction';
 
 export type StoreNotice =
@@ -29,7 +32,7 @@ export function useStoreActions() {
     try {
       setNotice(await requestPro(action));
     } catch (error) {
-      setNotice({ status: error instanceof StorageWriteError ? 'notSaved' : 'unavailable' });
+      setNotice({ status: getStoreFailure(error) });
     }
   });
 

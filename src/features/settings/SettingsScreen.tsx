@@ -1,5 +1,35 @@
-import { LoadingState } from '../../ui/LoadingState';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { Screen } from '../../ui/Screen';
+import { TabHeader } from '../../ui/TabHeader';
+import { spacing } from '../../ui/theme';
+import { useTabBarClearance } from '../../ui/useBottomInset';
+import { GeneralRows } from './GeneralRows';
+import { ProCard } from './ProCard';
+import { SectionHeading } from './SectionHeading';
+import { SubscriptionRows } from './SubscriptionRows';
 
 export function SettingsScreen() {
-  return <LoadingState />;
+  const { t } = useTranslation();
+  const paddingBottom = useTabBarClearance();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+  return (
+    <Screen edges={['top']}>
+      <TabHeader title={t('common.tabs.Settings')} />
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
+      >
+        <ProCard />
+        <SectionHeading title={t('settings.general')} />
+        <GeneralRows />
+        <SectionHeading title={t('settings.subscription')} />
+        <SubscriptionRows />
+      </ScrollView>
+    </Screen>
+  );
 }

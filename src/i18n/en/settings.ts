@@ -25,7 +25,6 @@ export const settings = {
   },
   about: {
     title: 'About',
-    tagline: 'Your sticker book, always in your pocket.',
     privacy: 'Your privacy',
     facts: {
       local: {

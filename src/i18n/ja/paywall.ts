@@ -6,9 +6,9 @@ export const paywall: typeof english = {
   reasons: {
     stickerLimit: '無料のステッカーは{{stickerLimit}}枚までです',
     boardLimit: '無料のボードは{{boardLimit}}枚までです',
-    outlineColor: 'このふちの色はPro限定です',
+    outlineColor: 'このふちどりの色はPro限定です',
     outlineWidth: '太さの調整はPro限定です',
-    pattern: 'この柄はPro限定です',
+    pattern: 'このパターンはPro限定です',
     photoBackground: '写真の背景はPro限定です',
     exportLogo: 'Proならロゴなしで書き出せます',
     upgrade: 'Sticker Board Pro',
@@ -20,8 +20,8 @@ export const paywall: typeof english = {
       detail: '無料版はステッカー{{stickerLimit}}枚、ボード{{boardLimit}}枚',
     },
     styles: {
-      title: 'すべてのふちと柄',
-      detail: 'ふち{{colorCount}}色、太さ自由、柄{{patternCount}}種類',
+      title: 'すべてのふちどりとパターン',
+      detail: '{{colorCount}}色、太さ自由、パターン{{patternCount}}種類',
     },
     photos: { title: '好きな写真を背景に', detail: 'パソコンの天板や旅先の景色に貼れる' },
     noLogo: { title: 'ロゴなし、広告なし', detail: 'ボードだけをきれいに書き出し' },

@@ -26,7 +26,6 @@ export const settings: typeof english = {
   },
   about: {
     title: 'アプリ情報',
-    tagline: 'いつでも持ち歩ける、あなたのシール帳。',
     privacy: 'プライバシー',
     facts: {
       local: {

@@ -1,0 +1,44 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+export const PROJECT_DIRECTORY = join(__dirname, '../..');
+
+export interface Notice {
+  name: string;
+  licence: string;
+  text: string;
+}
+
+const NOTICE_FILE_PATTERN = /^(licen[cs]e|notice|copying)/i;
+
+/** Installed packages whose licence file has the standard wording of each licence. */
+const STANDARD_TEXT_DIRECTORIES: Partial<Record<string, string>> = {
+  MIT: 'node_modules/react',
+  ISC: 'node_modules/semver',
+};
+
+/** Removes comment markers and hard line breaks, so that the text wraps on a phone. */
+function reflowText(text: string): string {
+  return text
+    .replaceAll('\r', '')
+    .replace(/^\/\/|^[-=]{4,}$/gm, '')
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+/** Returns the licence and notice files of `packageDirectory` as one text; empty if it has none. */
+export function readNoticeFiles(packageDirectory: string): string {
+  const directory = join(PROJECT_DIRECTORY, packageDirectory);
+  const fileNames = readdirSync(directory).filter((name) => NOTICE_FILE_PATTERN.test(name));
+  const texts = fileNames.sort().map((name) => readFileSync(join(directory, name), 'utf8'));
+  return reflowText(texts.join('\n\n'));
+}
+
+export function createStandardText(licence: string, copyrightHolder: string): string {
+  const directory = STANDARD_TEXT_DIRECTORIES[licence];
+  if (directory === undefined) throw new RangeError(`licence must be MIT or ISC, got ${licence}`);
+  const text = readNoticeFiles(directory);
+  return `Copyright (c) ${copyrightHolder}\n\n${text.slice(text.indexOf('Permission'))}`;
+}

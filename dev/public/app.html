@@ -39,6 +39,11 @@
     <div id="root"></div>
     <script src="/ort.wasm.min.js"></script>
     <script>
+      // A browser scrolls clipped views to reveal a focused input that is still sliding in.
+      HTMLInputElement.prototype.focus = function focus() {
+        HTMLElement.prototype.focus.call(this, { preventScroll: true });
+      };
+
       // Benchmarks open `/app?production`, which has no development checks.
       const isDevelopment = location.search !== '?production';
       const bundle = document.createElement('script');

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Background, PatternId } from '../domain/background';
 import { ASPECT_RATIOS, BOARD_ASPECTS, type BoardAspect } from '../domain/board';
 import { getDefaultTint } from '../rendering/patterns/patterns';
+import { SelectionRing } from '../ui/SelectionRing';
 import { Text } from '../ui/Text';
-import { radii, shadows, spacing } from '../ui/theme';
+import { shadows, spacing } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { createThemedStyles } from '../ui/useTheme';
 import { PatternSwatch } from './PatternSwatch';
 
 const ASPECT_OPTIONS = {
@@ -32,7 +32,6 @@ interface AspectPickerProps {
 
 export function AspectPicker({ value, onChange }: AspectPickerProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const window = useWindowDimensions();
   return (
     <View role="radiogroup" style={styles.row}>
@@ -49,7 +48,7 @@ export function AspectPicker({ value, onChange }: AspectPickerProps) {
             onPress={() => onChange(aspect)}
             style={styles.option}
           >
-            <View style={[styles.ring, isSelected && styles.selectedRing]}>
+            <SelectionRing isSelected={isSelected} contentRadius={spacing.md}>
               <View style={styles.page}>
                 <PatternSwatch
                   patternId={patternId}
@@ -59,8 +58,8 @@ export function AspectPicker({ value, onChange }: AspectPickerProps) {
                   borderRadius={spacing.md}
                 />
               </View>
-            </View>
-            <Text variant="label" color={isSelected ? 'accent' : 'text'}>
+            </SelectionRing>
+            <Text variant="label" color={isSelected ? 'accent' : 'text'} style={styles.name}>
               {t(`boards.aspects.${name}`)}
             </Text>
             <Text variant="footnote" color="textSecondary">
@@ -73,16 +72,9 @@ export function AspectPicker({ value, onChange }: AspectPickerProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', paddingVertical: spacing.sm },
   option: { flex: 1, alignItems: 'center' },
-  ring: {
-    padding: 2,
-    marginBottom: spacing.sm,
-    borderWidth: 2.5,
-    borderColor: 'transparent',
-    borderRadius: radii.tile,
-  },
-  selectedRing: { borderColor: colors.accent },
   page: { borderRadius: spacing.md, boxShadow: shadows.control },
-}));
+  name: { marginTop: spacing.sm },
+});

@@ -1,9 +1,8 @@
 import { Image } from 'expo-image';
-import { useMemo } from 'react';
 import { PixelRatio } from 'react-native';
 
 import type { PatternId } from '../domain/background';
-import { renderPatternSwatch } from '../rendering/previews';
+import { usePatternPreview } from '../queries/usePreviews';
 
 interface PatternSwatchProps {
   patternId: PatternId;
@@ -13,22 +12,12 @@ interface PatternSwatchProps {
   borderRadius: number;
 }
 
-export function PatternSwatch({
-  patternId,
-  tint,
-  width,
-  height,
-  borderRadius,
-}: PatternSwatchProps) {
-  const uri = useMemo(
-    () =>
-      renderPatternSwatch(patternId, tint, {
-        widthPx: PixelRatio.getPixelSizeForLayoutSize(width),
-        heightPx: PixelRatio.getPixelSizeForLayoutSize(height),
-      }),
-    [patternId, tint, width, height],
-  );
+export function PatternSwatch({ patternId, tint, ...frame }: PatternSwatchProps) {
+  const uri = usePatternPreview(patternId, tint, {
+    widthPx: PixelRatio.getPixelSizeForLayoutSize(frame.width),
+    heightPx: PixelRatio.getPixelSizeForLayoutSize(frame.height),
+  });
   return (
-    <Image source={{ uri }} alt="" cachePolicy="memory" style={{ width, height, borderRadius }} />
+    <Image source={uri} alt="" cachePolicy="memory" style={[frame, { backgroundColor: tint }]} />
   );
 }

@@ -9,6 +9,15 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's `measure` never calls back.
+jest
+  .requireActual<{ default: { measure: jest.Mock } }>(
+    '@react-native/jest-preset/jest/MockNativeMethods',
+  )
+  .default.measure.mockImplementation((onMeasured: (...frame: number[]) => void) =>
+    onMeasured(0, 0, 100, 100, 0, 0),
+  );
+
 // Cutouts and renders run on the CPU here, and take seconds on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
 configureGlobal({ seed: 1 });

@@ -1,1 +1,15 @@
-export const boardExport = {};
+export const boardExport = {
+  title: 'Export',
+  rendering: 'Making your picture…',
+  preview: 'Picture of {{title}}',
+  format: '{{widthPx}} × {{heightPx}} px · PNG',
+  removeLogo: 'Export without the logo',
+  includedWithPro: 'Included with Pro',
+  save: 'Save to Photos',
+  saved: 'Saved to Photos',
+  share: 'Share',
+  shareFailed: 'Couldn’t open the share sheet',
+  failed: 'Couldn’t make the picture',
+  boardIsSafe: 'Your board is saved as it was.',
+  denied: { title: 'Can’t save to Photos', message: 'Allow adding photos, or share instead.' },
+};

@@ -1,27 +1,44 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Background } from '../../../domain/background';
-import { Sheet } from '../../../ui/Sheet';
+import { useIsPro } from '../../../queries/useIsPro';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { OptionSheet, type OptionSheetProps } from '../style/OptionSheet';
+import { PatternPanel } from './PatternPanel';
+import type { BackgroundPanelProps } from './panelProps';
+import { PhotoPanel } from './PhotoPanel';
+import { SolidPanel } from './SolidPanel';
 
-interface BackgroundSheetProps {
-  isOpen: boolean;
-  background: Background;
-  onPreview: (background: Background) => void;
-  onChange: (background: Background) => void;
-  onClose: () => void;
-  onHeightChange: (height: number) => void;
-}
+const PANELS = { solid: SolidPanel, pattern: PatternPanel, photo: PhotoPanel };
 
-export function BackgroundSheet({ isOpen, onClose, onHeightChange }: BackgroundSheetProps) {
+export function BackgroundSheet(props: OptionSheetProps & BackgroundPanelProps) {
+  const { background, onChange, ...sheetProps } = props;
   const { t } = useTranslation();
   return (
-    <Sheet
-      {...{ isOpen, onClose, onHeightChange }}
-      title={t('editor.background')}
-      closeAction="done"
-      hasScrim={false}
-    >
-      {null}
-    </Sheet>
+    <OptionSheet {...sheetProps} title={t('editor.background')}>
+      <BackgroundPanels background={background} onChange={onChange} />
+    </OptionSheet>
+  );
+}
+
+function BackgroundPanels(props: BackgroundPanelProps) {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+  const [kind, setKind] = useState(props.background.kind);
+  const Panel = PANELS[kind];
+  return (
+    <>
+      <SegmentedControl<Background['kind']>
+        options={[
+          { value: 'solid', label: t('style.backgroundKinds.solid') },
+          { value: 'pattern', label: t('style.backgroundKinds.pattern') },
+          { value: 'photo', label: t('style.backgroundKinds.photo'), isLocked: !isPro },
+        ]}
+        value={kind}
+        onChange={setKind}
+      />
+      <Panel {...props} />
+    </>
   );
 }

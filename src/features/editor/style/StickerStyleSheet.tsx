@@ -2,28 +2,39 @@ import { useTranslation } from 'react-i18next';
 
 import type { Sticker } from '../../../domain/sticker';
 import type { StickerStyle } from '../../../domain/stickerStyle';
-import { Sheet } from '../../../ui/Sheet';
+import { FilterPicker } from './FilterPicker';
+import { OptionSheet, type OptionSheetProps } from './OptionSheet';
+import { OutlineColorPicker } from './OutlineColorPicker';
+import { setOutlineColor, setOutlineWidth } from './outlineEdits';
+import { OutlineWidthPicker } from './OutlineWidthPicker';
 
-interface StickerStyleSheetProps {
-  isOpen: boolean;
+interface StickerStyleSheetProps extends OptionSheetProps {
   sticker: Sticker;
   stickerStyle: StickerStyle;
+  /** Shows `style` without making an undo step. */
   onPreview: (style: StickerStyle) => void;
   onChange: (style: StickerStyle) => void;
-  onClose: () => void;
-  onHeightChange: (height: number) => void;
 }
 
-export function StickerStyleSheet({ isOpen, onClose, onHeightChange }: StickerStyleSheetProps) {
+export function StickerStyleSheet(props: StickerStyleSheetProps) {
+  const { sticker, stickerStyle, onPreview, onChange, ...sheetProps } = props;
   const { t } = useTranslation();
   return (
-    <Sheet
-      {...{ isOpen, onClose, onHeightChange }}
-      title={t('editor.style')}
-      closeAction="done"
-      hasScrim={false}
-    >
-      {null}
-    </Sheet>
+    <OptionSheet {...sheetProps} title={t('editor.style')}>
+      <FilterPicker
+        sticker={sticker}
+        value={stickerStyle.filter}
+        onChange={(filter) => onChange({ ...stickerStyle, filter })}
+      />
+      <OutlineColorPicker
+        value={stickerStyle.outlineColor}
+        onChange={(color) => onChange(setOutlineColor(stickerStyle, color))}
+      />
+      <OutlineWidthPicker
+        value={stickerStyle.outlineWidth}
+        onPreview={(width) => onPreview(setOutlineWidth(stickerStyle, width))}
+        onChange={(width) => onChange(setOutlineWidth(stickerStyle, width))}
+      />
+    </OptionSheet>
   );
 }

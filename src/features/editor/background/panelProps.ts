@@ -1,0 +1,6 @@
+import type { Background } from '../../../domain/background';
+
+export interface BackgroundPanelProps {
+  background: Background;
+  onChange: (background: Background) => void;
+}

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import type * as ReactModule from 'react';
 import { AdsConsent } from 'react-native-google-mobile-ads';
 
 import { createAds } from './ads';
@@ -6,7 +7,7 @@ import { createAds } from './ads';
 const mockInitialize = jest.fn();
 
 jest.mock('react-native-google-mobile-ads', () => {
-  const React = jest.requireActual<typeof import('react')>('react');
+  const React = jest.requireActual<typeof ReactModule>('react');
   return {
     AdsConsent: {
       gatherConsent: jest.fn(),

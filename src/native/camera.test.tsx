@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { createRef, type Ref } from 'react';
+import * as ReactModule from 'react';
 
 import type { CameraHandle } from '../services/camera';
 import { createCamera } from './camera';
@@ -8,8 +8,8 @@ const mockPermissions = { get: jest.fn(), request: jest.fn() };
 const mockTakePicture = jest.fn();
 
 jest.mock('expo-camera', () => {
-  const React = jest.requireActual<typeof import('react')>('react');
-  function CameraView({ ref, ...props }: { ref: Ref<unknown> }) {
+  const React = jest.requireActual<typeof ReactModule>('react');
+  function CameraView({ ref, ...props }: { ref: ReactModule.Ref<unknown> }) {
     React.useImperativeHandle(ref, () => ({ takePictureAsync: mockTakePicture }));
     return React.createElement('CameraView', { ...props, testID: 'camera-view' });
   }
@@ -24,7 +24,7 @@ jest.mock('expo-camera', () => {
 
 async function renderPreview({ isActive = true, isFlashEnabled = false }) {
   const { Preview } = createCamera();
-  const ref = createRef<CameraHandle>();
+  const ref = ReactModule.createRef<CameraHandle>();
   const handlers = { onReady: jest.fn(), onError: jest.fn() };
   await render(
     <Preview

@@ -3,13 +3,15 @@ import { runInNewContext } from 'node:vm';
 import * as composeModifiers from '@expo/ui/jetpack-compose/modifiers';
 import * as swiftModifiers from '@expo/ui/swift-ui/modifiers';
 
-import { boardWidget as iosWidget } from './boardWidget';
-import { boardWidget as androidWidget } from './boardWidget.android';
 import { type BoardWidgetProps, INITIAL_PROPS } from './boardWidgetProps';
 
 jest.mock('@expo/ui/swift-ui', () => ({}));
 jest.mock('@expo/ui/jetpack-compose', () => ({}));
 jest.mock('expo-widgets', () => ({ createWidget: (_name: string, layout: string) => layout }));
+
+function loadLayout(path: string) {
+  return jest.requireActual<{ boardWidget: string }>(path).boardWidget;
+}
 
 const createElement = (type: string, props: object) => ({ type, props });
 const JSX_GLOBALS = { _jsx: createElement, _jsxs: createElement, _jsxDEV: createElement };
@@ -17,7 +19,7 @@ const JSX_GLOBALS = { _jsx: createElement, _jsxs: createElement, _jsxDEV: create
 const PLATFORMS = [
   {
     name: 'iOS',
-    layout: iosWidget as unknown as string,
+    layout: loadLayout('./boardWidget.tsx'),
     globals: {
       ...swiftModifiers,
       Image: 'Image',
@@ -29,7 +31,7 @@ const PLATFORMS = [
   },
   {
     name: 'Android',
-    layout: androidWidget as unknown as string,
+    layout: loadLayout('./boardWidget.android.tsx'),
     globals: { ...composeModifiers, Box: 'Box', Column: 'Column', Image: 'Image', Text: 'Text' },
     linkModifier: 'openURL',
   },

@@ -27,16 +27,15 @@ function isSameTransform(first: PlacementTransform, second: PlacementTransform):
   );
 }
 
-/** Returns true if a placement was added, removed, reordered or transformed. */
+/** Returns true if a placement was added, removed or transformed. */
 export function hasLayoutChanged(previous: Placement[], current: Placement[]): boolean {
   'worklet';
-  return (
-    previous.length !== current.length ||
-    previous.some(
-      (placement, index) =>
-        placement.id !== current[index].id || !isSameTransform(placement, current[index]),
-    )
-  );
+  if (previous.length !== current.length) return true;
+  const previousById = new Map(previous.map((placement) => [placement.id, placement]));
+  return current.some((placement) => {
+    const previousPlacement = previousById.get(placement.id);
+    return previousPlacement === undefined || !isSameTransform(previousPlacement, placement);
+  });
 }
 
 /** `fraction` is 0 on the board and 1 when gone. With `isMotionReduced`, the item only fades. */

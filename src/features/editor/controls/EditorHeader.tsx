@@ -1,6 +1,7 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { Button } from '../../../ui/Button';
@@ -39,14 +40,14 @@ interface EditorHeaderProps {
 export function EditorHeader({ store, title, onExport }: EditorHeaderProps) {
   const { t } = useTranslation();
   return (
-    <View style={styles.header}>
+    <Animated.View entering={FadeIn} style={styles.header}>
       <ScreenHeader
         title={title}
         subtitle={<SaveStatus store={store} />}
         buttonFill="surface"
         trailing={<Button isCompact label={t('editor.export')} onPress={onExport} />}
       />
-    </View>
+    </Animated.View>
   );
 }
 

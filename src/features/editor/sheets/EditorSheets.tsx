@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import type { Sticker } from '../../../domain/sticker';
 import { BackgroundSheet } from '../background/BackgroundSheet';
-import { selectContent, selectSelectedPlacement, type EditorStore } from '../state/editorStore';
+import { selectSelectedPlacement, type EditorStore } from '../state/editorStore';
 import { StickerStyleSheet } from '../style/StickerStyleSheet';
 import { AddStickerSheet } from './AddStickerSheet';
 import type { Sheets } from './useSheets';
@@ -19,7 +19,7 @@ interface EditorSheetsProps {
 export function EditorSheets({ store, stickers, sheets }: EditorSheetsProps) {
   const { t } = useTranslation();
   const { current, closeSheet, setSheetHeight } = sheets;
-  const background = useStore(store, (state) => selectContent(state).background);
+  const background = useStore(store, (state) => state.history.present.background);
   const placement = useStore(store, selectSelectedPlacement);
   const editor = store.getState();
   return (
@@ -42,7 +42,6 @@ export function EditorSheets({ store, stickers, sheets }: EditorSheetsProps) {
       <BackgroundSheet
         isOpen={current?.name === 'background'}
         background={background}
-        onPreview={editor.previewBackground}
         onChange={editor.setBackground}
         onClose={closeSheet}
         onHeightChange={(height) => setSheetHeight('background', height)}

@@ -25,7 +25,7 @@ export interface Sheets {
 export function useSheets(store: EditorStore, screenHeight: number): Sheets {
   const [name, setName] = useState<SheetName | null>(null);
   const [heights, setHeights] = useState<Partial<Record<SheetName, number>>>({});
-  // A reverted save can remove the sticker that is being styled.
+  // A failed save clears the selection, which leaves nothing to style.
   const hasSelection = useStore(store, (state) => state.selectedId !== null);
   if (name === 'style' && !hasSelection) setName(null);
   const defaultHeight = Math.round(screenHeight * SHEET_HEIGHT_RATIO);
@@ -34,7 +34,10 @@ export function useSheets(store: EditorStore, screenHeight: number): Sheets {
   return {
     current: useMemo(() => name && { name, height }, [name, height]),
     defaultHeight,
-    openSheet: setName,
+    openSheet: (sheetName) => {
+      if (sheetName !== 'style') store.getState().selectPlacement(null);
+      setName(sheetName);
+    },
     closeSheet: useCallback(() => {
       store.getState().cancelPreview();
       setName(null);

@@ -34,7 +34,7 @@ function startAutosave() {
   };
 }
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());
 
 test('saves the latest edit once, after a pause of 500 ms', async () => {

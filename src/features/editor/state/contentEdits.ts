@@ -1,4 +1,5 @@
 import type { BoardContent } from '../../../domain/board';
+import { mapHistory, type History } from '../../../domain/history';
 import type { Placement } from '../../../domain/placement';
 import type { Sticker } from '../../../domain/sticker';
 
@@ -35,4 +36,11 @@ export function omitMissingStickers(
 ): BoardContent {
   const placements = content.placements.filter(({ stickerId }) => stickerId in stickers);
   return placements.length === content.placements.length ? content : { ...content, placements };
+}
+
+export function pruneHistory(
+  history: History<BoardContent>,
+  stickers: Record<string, Sticker>,
+): History<BoardContent> {
+  return mapHistory(history, (content) => omitMissingStickers(content, stickers));
 }

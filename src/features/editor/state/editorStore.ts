@@ -6,7 +6,6 @@ import type { Background } from '../../../domain/background';
 import type { Board, BoardContent } from '../../../domain/board';
 import {
   createHistory,
-  mapHistory,
   pushState,
   redoStep,
   undoStep,
@@ -19,6 +18,7 @@ import type { Sticker } from '../../../domain/sticker';
 import type { StickerStyle } from '../../../domain/stickerStyle';
 import {
   omitMissingStickers,
+  pruneHistory,
   removePlacement,
   updatePlacement,
   updateUnlockedPlacement,
@@ -49,7 +49,6 @@ interface EditorActions {
   arrangePlacements: (seed: number) => void;
   setBackground: (background: Background) => void;
   previewStyle: (placementId: string, style: StickerStyle) => void;
-  previewBackground: (background: Background) => void;
   cancelPreview: () => void;
   undo: () => void;
   redo: () => void;
@@ -81,8 +80,6 @@ export function createEditorStore(
     const commitContent = (content: BoardContent) => setHistory(pushState(get().history, content));
     const commitPlacements = (placements: Placement[]) =>
       commitContent({ ...getPresent(), placements });
-    const pruneHistory = (history: History<BoardContent>) =>
-      mapHistory(history, (content) => omitMissingStickers(content, get().stickers));
 
     return {
       stickers: initialStickers,
@@ -117,13 +114,12 @@ export function createEditorStore(
       setBackground: (background) => commitContent({ ...getPresent(), background }),
 
       previewStyle: (id, style) => set({ preview: updatePlacement(getPresent(), id, style) }),
-      previewBackground: (background) => set({ preview: { ...getPresent(), background } }),
       cancelPreview: () => set({ preview: null }),
       undo: () => setHistory(undoStep(get().history)),
       redo: () => setHistory(redoStep(get().history)),
 
       setStickers: (stickers) => {
-        setHistory(mapHistory(get().history, (content) => omitMissingStickers(content, stickers)));
+        setHistory(pruneHistory(get().history, stickers));
         set({ stickers });
       },
       markSaved: (savedHistory) => set({ savedHistory }),
@@ -132,9 +128,14 @@ export function createEditorStore(
         set({ savedHistory: get().history });
       },
       revertToSaved: () => {
-        const savedHistory = pruneHistory(get().savedHistory);
-        setHistory(savedHistory);
-        set({ savedHistory, isReverted: true });
+        const savedHistory = pruneHistory(get().savedHistory, get().stickers);
+        set({
+          history: savedHistory,
+          savedHistory,
+          preview: null,
+          selectedId: null,
+          isReverted: true,
+        });
       },
     };
   });

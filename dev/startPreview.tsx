@@ -64,9 +64,16 @@ async function runLaunchRequest(): Promise<void> {
   previewState.setState(request.state ?? {});
 }
 
+/** On a phone, pressing a button leaves the focus in the input that has it. */
+function keepInputFocused(event: MouseEvent): void {
+  const isTyping = document.activeElement?.matches('input, textarea');
+  if (isTyping && (event.target as Element).closest('[role=button]')) event.preventDefault();
+}
+
 export async function startPreview(): Promise<void> {
   // The sheet library calls this React Native function, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+  document.addEventListener('mousedown', keepInputFocused);
   await BrowserFileStore.startFileWorker();
   await runLaunchRequest();
   window.preview = preview;

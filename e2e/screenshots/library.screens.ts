@@ -1,7 +1,14 @@
+import type { Page } from '@playwright/test';
+
 import { SAMPLE_COLLECTION } from '../../dev/sampleCollection';
 import { captureScreens } from './captureScreens';
 
 const seed = SAMPLE_COLLECTION;
+
+/** The sheets show the boards, so their snapshots must exist first. */
+async function waitForSnapshots(page: Page): Promise<void> {
+  await page.locator('img[src*=snapshots]').nth(2).waitFor({ state: 'attached', timeout: 300_000 });
+}
 
 captureScreens('empty library', {}, async ({ app, t, capture }) => {
   await app.openTab(t('common.tabs.Library'));
@@ -10,6 +17,7 @@ captureScreens('empty library', {}, async ({ app, t, capture }) => {
 
 captureScreens('library', { seed }, async ({ app, page, t, capture }) => {
   const searchField = page.getByRole('searchbox');
+  await waitForSnapshots(page);
   await app.openTab(t('common.tabs.Library'));
   await capture('library-ad');
   await app.updateState({ isOffline: true });
@@ -48,6 +56,7 @@ captureScreens('library', { seed }, async ({ app, page, t, capture }) => {
 
 captureScreens('sticker detail', { seed }, async ({ app, page, t, capture }) => {
   const getField = (name: string) => page.getByRole('textbox', { name, exact: true });
+  await waitForSnapshots(page);
   await app.openTab(t('common.tabs.Library'));
   await page.getByRole('searchbox').fill('Cedar');
   await app.pressButton('Cedar Ridge badge');

@@ -1,10 +1,10 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-// Unlike React Native's list, this one also scrolls inside a sheet on Android.
-import { FlatList } from 'react-native-gesture-handler';
+// Unlike React Native's scroll view, this one also scrolls inside a sheet on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { Chip } from '../ui/Chip';
 import { TextField } from '../ui/TextField';
@@ -51,31 +51,42 @@ export function StickerSearchBar({ search, trailing }: StickerSearchBarProps) {
         </View>
         {trailing}
       </View>
-      {search.tags.length > 0 && <TagFilter search={search} />}
+      {search.tags.length > 0 && (
+        <TagFilter tags={search.tags} tagKey={search.tagKey} setTagKey={search.setTagKey} />
+      )}
     </View>
   );
 }
 
-function TagFilter({ search: { tags, tagKey, setTagKey } }: { search: StickerSearch }) {
+/** Memoised, so that a keystroke renders no chip. */
+const TagFilter = memo(function TagFilter(
+  props: Pick<StickerSearch, 'tags' | 'tagKey' | 'setTagKey'>,
+) {
+  const { tags, tagKey, setTagKey } = props;
   const { t } = useTranslation();
   return (
-    <FlatList
+    <ScrollView
       horizontal
-      data={[{ key: null, text: t('library.search.allTags') }, ...tags]}
-      keyExtractor={({ key }) => JSON.stringify(key)}
-      renderItem={({ item: { key, text } }) => (
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        label={t('library.search.allTags')}
+        isSelected={tagKey === null}
+        onPress={() => setTagKey(null)}
+      />
+      {tags.map(({ key, text }) => (
         <Chip
+          key={key}
           label={text}
           isSelected={key === tagKey}
           onPress={() => setTagKey(key === tagKey ? null : key)}
         />
-      )}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-    />
+      ))}
+    </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { gap: spacing.sm, paddingBottom: spacing.sm },

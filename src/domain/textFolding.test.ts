@@ -12,6 +12,7 @@ test.each([
   ['lodz', 'Łódź'],
   ['istanbul', 'İstanbul'],
   ['οδος', 'ΟΔΌΣ'],
+  ['joe\'s "shop"', 'Joe’s “Shop”'],
   ['❤', '❤\uFE0F'],
 ])('%s and %s fold to the same text', (first, second) => {
   expect(foldText(first)).toBe(foldText(second));

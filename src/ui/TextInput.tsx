@@ -1,6 +1,10 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { ComponentRef, Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeProps,
+} from 'react-native';
 
 import { MIN_TARGET_SIZE } from './theme';
 import { getMaxFontScale, useTextStyle, type TextVariant } from './typography';
@@ -33,10 +37,15 @@ export function TextInput({ label, variant = 'body', style, ...props }: TextInpu
         textStyle,
         // On iOS a line height shifts the text of a single-line input off centre.
         props.multiline && { lineHeight },
-        { minHeight: MIN_TARGET_SIZE, minWidth: 0, padding: 0, color: colors.text },
+        { color: colors.text },
+        styles.input,
         style,
       ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: { minHeight: MIN_TARGET_SIZE, minWidth: 0, padding: 0 },
+});

@@ -18,7 +18,7 @@ interface ShopFieldProps {
 
 export function ShopField({ value, onChange }: ShopFieldProps) {
   const { t } = useTranslation();
-  const [isSuggesting, setIsSuggesting] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   const suggestions = (
     <Suggestions
       listTerms={listShops}
@@ -27,7 +27,6 @@ export function ShopField({ value, onChange }: ShopFieldProps) {
       icon={ClockCounterClockwiseIcon}
       onPick={(shop) => {
         onChange(shop);
-        setIsSuggesting(false);
         Keyboard.dismiss();
       }}
     />
@@ -36,7 +35,7 @@ export function ShopField({ value, onChange }: ShopFieldProps) {
     <DetailRow
       icon={StorefrontIcon}
       label={t('library.fields.shop')}
-      footer={isSuggesting && suggestions}
+      footer={isFocused && suggestions}
     >
       <InlineInput
         label={t('library.fields.shop')}
@@ -47,8 +46,8 @@ export function ShopField({ value, onChange }: ShopFieldProps) {
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
         onChangeText={onChange}
-        onFocus={() => setIsSuggesting(true)}
-        onSubmitEditing={() => setIsSuggesting(false)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
       />
     </DetailRow>
   );

@@ -32,41 +32,47 @@ export function TagsField({ value, onChange }: TagsFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [draft, setDraft] = useState<TagDraft | null>(null);
-  const tags = draft?.confirmedTags ?? value;
+  const startEditing = () => setDraft({ confirmedTags: value, typedText: '' });
 
   function updateDraft(confirmedTags: string[], typedText: string) {
     setDraft({ confirmedTags, typedText });
     onChange(addTags(confirmedTags, [typedText]));
   }
 
-  function removeTag(tag: string) {
-    if (draft) updateDraft(removeTags(tags, [tag]), draft.typedText);
-    else onChange(removeTags(tags, [tag]));
+  if (draft === null) {
+    return (
+      <DetailRow icon={TagIcon} label={t('library.fields.tags')}>
+        <View style={styles.chips}>
+          {value.map((tag) => (
+            <Chip key={tag} label={tag} onPress={startEditing} />
+          ))}
+          <AddTagButton onPress={startEditing} />
+        </View>
+      </DetailRow>
+    );
   }
 
-  const tagInput = draft && (
+  const { confirmedTags, typedText } = draft;
+  const tagInput = (
     <TagInput
       draft={draft}
-      onChangeText={(typedText) => updateDraft(tags, typedText)}
-      onConfirm={(tag) => updateDraft(addTags(tags, [tag]), '')}
+      onChangeText={(text) => updateDraft(confirmedTags, text)}
+      onConfirm={(tag) => updateDraft(addTags(confirmedTags, [tag]), '')}
       onClose={() => setDraft(null)}
     />
   );
   return (
     <DetailRow icon={TagIcon} label={t('library.fields.tags')} footer={tagInput}>
       <View style={styles.chips}>
-        {tags.map((tag) => (
+        {confirmedTags.map((tag) => (
           <Chip
             key={tag}
             label={tag}
             accessibilityLabel={t('library.fields.removeTag', { tag })}
             trailingIcon={XIcon}
-            onPress={() => removeTag(tag)}
+            onPress={() => updateDraft(removeTags(confirmedTags, [tag]), typedText)}
           />
         ))}
-        {!draft && (
-          <AddTagButton onPress={() => setDraft({ confirmedTags: value, typedText: '' })} />
-        )}
       </View>
     </DetailRow>
   );

@@ -21,10 +21,7 @@ export function AdBanner({ isVisible, onVisibilityChange }: AdBannerProps) {
   const paddingBottom = useTabBarClearance() - spacing.xs;
   return (
     <View style={isVisible && { paddingTop: spacing.sm, paddingBottom }}>
-      <View
-        testID="ad-slot"
-        onLayout={({ nativeEvent }) => onVisibilityChange(nativeEvent.layout.height > 0)}
-      >
+      <View onLayout={({ nativeEvent }) => onVisibilityChange(nativeEvent.layout.height > 0)}>
         {isFocused && !isPro && <Banner />}
       </View>
     </View>

@@ -52,7 +52,7 @@ export function StickerBrowser({ stickers }: { stickers: Sticker[] }) {
           )
         }
       />
-      <View style={styles.grid}>
+      <View testID="sticker-grid" style={styles.grid}>
         <StickerGrid
           ref={gridRef}
           stickers={search.results}

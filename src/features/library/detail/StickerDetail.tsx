@@ -26,6 +26,7 @@ export function StickerDetail({ sticker, isDeleted }: { sticker: Sticker; isDele
   const { t } = useTranslation();
   const styles = useStyles();
   const draft = useDetailsDraft(sticker);
+  const editedSticker = { ...sticker, ...draft.details };
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const heroHeight = Math.round(useWindowDimensions().height * HERO_HEIGHT_RATIO);
   const scrollOffset = useSharedValue(0);
@@ -49,7 +50,6 @@ export function StickerDetail({ sticker, isDeleted }: { sticker: Sticker; isDele
     <Screen>
       <StickerHero sticker={sticker} height={heroHeight} scrollOffset={scrollOffset} />
       <ScreenHeader buttonFill="surface" trailing={deleteButton} />
-      {!isDeleted && <UnsavedChangesGuard draft={draft} />}
       <View style={styles.scrollArea}>
         <KeyboardAwareScrollView
           bottomOffset={FIELD_KEYBOARD_OFFSET}
@@ -63,10 +63,11 @@ export function StickerDetail({ sticker, isDeleted }: { sticker: Sticker; isDele
             <DetailsForm sticker={sticker} draft={draft} />
           </View>
         </KeyboardAwareScrollView>
+        {!isDeleted && <UnsavedChangesGuard draft={draft} />}
       </View>
-      <DetailActions sticker={{ ...sticker, ...draft.details }} />
+      <DetailActions sticker={editedSticker} />
       <DeleteStickersSheet
-        stickers={isConfirmingDeletion ? [sticker] : []}
+        stickers={isConfirmingDeletion ? [editedSticker] : []}
         onClose={() => setIsConfirmingDeletion(false)}
       />
     </Screen>

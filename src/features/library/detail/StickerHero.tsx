@@ -25,7 +25,7 @@ const OVERSCROLL_HEIGHT = 120;
 
 /** The saturation and lightness of the tint, in HSL. */
 const TINTS = {
-  light: { center: '100%, 89%', edge: '88%, 79%' },
+  light: { center: '100%, 88%', edge: '94%, 76%' },
   dark: { center: '36%, 29%', edge: '38%, 17%' },
 };
 

@@ -42,7 +42,7 @@ export function UnsavedChangesGuard({ draft }: { draft: DetailsDraft }) {
   );
 }
 
-/** Sits below the header, because the keyboard would cover a toast. */
+/** Floats at the top of its parent, because the keyboard would cover a toast. */
 function SaveFailure({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -63,11 +63,13 @@ function SaveFailure({ onRetry }: { onRetry: () => void }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   failure: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.lg,
+    right: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginHorizontal: spacing.lg,
-    marginBottom: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.toolbar,

@@ -2,7 +2,7 @@ import type { SkRect } from 'react-native-skia';
 
 import { rotateVector, type PlacementFrame, type Point } from '../domain/placementGeometry';
 import { STICKER_EDGE_UNITS, type Layer } from './layer';
-import { readRgbaPixels } from './skiaImage';
+import { readAlphaPixels } from './skiaImage';
 
 /** A coarse alpha channel of a styled sticker. It is plain data, so a worklet can capture it. */
 export interface HitMask {
@@ -17,10 +17,7 @@ export interface HitMask {
 const MIN_OPAQUE_ALPHA = 48;
 
 export function createHitMask({ image, bounds }: Layer): HitMask {
-  const pixels = readRgbaPixels(image);
-  const cellCount = pixels.length / 4;
-  const alpha = new Uint8Array(cellCount);
-  for (let index = 0; index < cellCount; index++) alpha[index] = pixels[4 * index + 3];
+  const alpha = readAlphaPixels(image);
   return { alpha, columnCount: image.width(), rowCount: image.height(), bounds };
 }
 

@@ -153,15 +153,23 @@ export class SceneLoader {
 
   private findNextTask(): Task | undefined {
     if (this.plan === null) return undefined;
-    const { backgroundJob, stickerJobs } = this.plan;
+    const { backgroundJob } = this.plan;
     if (this.isBackgroundPending(backgroundJob)) {
       return { key: backgroundJob.key, run: () => this.images.loadBackground(backgroundJob) };
     }
-    const pendingJobs = [...stickerJobs]
+    const pendingJobs = this.listPlannedJobs()
       .map(([placementId, plannedJob]) => rankJob(plannedJob, this.shownJobs.get(placementId)))
       .filter(({ job }) => !this.failedKeys.has(job.key) && !this.isRendered(job));
     const job = minBy(pendingJobs, ({ rank }) => rank)?.job;
     return job && { key: job.key, run: () => this.images.loadSticker(job) };
+  }
+
+  /** A sticker whose full-size file is unreadable is shown from its thumbnail. */
+  private listPlannedJobs(): [string, StickerJob][] {
+    return [...(this.plan?.stickerJobs ?? [])].map(([placementId, job]) => [
+      placementId,
+      this.failedKeys.has(job.key) ? getDraftJob(job) : job,
+    ]);
   }
 
   private isBackgroundPending({ key, background }: BackgroundJob): boolean {
@@ -175,7 +183,7 @@ export class SceneLoader {
 
   private updateShownJobs(): void {
     const shownJobs = new Map<string, StickerJob>();
-    for (const [placementId, plannedJob] of this.plan?.stickerJobs ?? []) {
+    for (const [placementId, plannedJob] of this.listPlannedJobs()) {
       const job = this.isRendered(plannedJob)
         ? plannedJob
         : (this.shownJobs.get(placementId) ?? getDraftJob(plannedJob));

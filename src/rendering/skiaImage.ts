@@ -148,6 +148,15 @@ export function readRgbaPixels(image: SkImage): Uint8Array {
   return pixels as Uint8Array;
 }
 
+/** Returns one alpha byte for each pixel, row by row. It loops in JavaScript, so use small images. */
+export function readAlphaPixels(image: SkImage): Uint8Array {
+  const pixels = readRgbaPixels(image);
+  const pixelCount = pixels.length / BYTES_PER_PIXEL;
+  const alpha = new Uint8Array(pixelCount);
+  for (let index = 0; index < pixelCount; index++) alpha[index] = pixels[4 * index + 3];
+  return alpha;
+}
+
 /** Creates an image from rows of RGBA bytes that are not premultiplied. */
 export function createImageFromRgba(pixels: Uint8Array, { widthPx, heightPx }: PixelSize): SkImage {
   const image = runInDisposalScope((track) =>

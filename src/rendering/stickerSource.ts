@@ -4,7 +4,7 @@ import type { SkCanvas } from 'react-native-skia';
 import { hashText } from '../domain/random';
 import { THUMBNAIL_EDGE_PX, type Sticker } from '../domain/sticker';
 import type { FileStore } from '../services/fileStore';
-import { traceContours, type Contour } from './contours';
+import { traceLayerContours, type Contour } from './contours';
 import { runInDisposalScope } from './disposalScope';
 import { getStickerFrame, type Layer } from './layer';
 import { createFillPaint, createPolygonPath, createStrokePaint } from './paint';
@@ -25,17 +25,6 @@ export interface StickerSource {
   seed: number;
   sizeBytes: number;
   dispose: () => void;
-}
-
-export function traceLayerContours({ image, bounds }: Layer): Contour[] {
-  const unitsPerPixelX = bounds.width / image.width();
-  const unitsPerPixelY = bounds.height / image.height();
-  return traceContours(readRgbaPixels(image), image.width(), image.height()).map((contour) =>
-    contour.map(({ x, y }) => ({
-      x: bounds.x + x * unitsPerPixelX,
-      y: bounds.y + y * unitsPerPixelY,
-    })),
-  );
 }
 
 /** Returns the path of the smallest file that has `edgePx` pixels on its long edge, if any has. */

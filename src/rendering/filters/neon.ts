@@ -35,8 +35,8 @@ const float3 BACKING_COLOR = float3(0.06, 0.03, 0.11);
 const float ARTWORK_VISIBILITY = 0.13;
 // The alpha of the tubes layer on a tube's axis.
 const float TUBE_PEAK = 0.33;
-const float NEAR_BLOOM_GAIN = 7.5;
-const float FAR_BLOOM_GAIN = 4.0;
+const float NEAR_BLOOM_GAIN = 8.5;
+const float FAR_BLOOM_GAIN = 5.0;
 
 half4 main(float2 position) {
   float3 source = artwork.eval(position).rgb;
@@ -45,14 +45,14 @@ half4 main(float2 position) {
   float4 near = nearBloom.eval(position);
   // Dense tubes are thinner and bloom less, so that lettering does not merge into one glare.
   float density = smoothstep(0.05, 0.2, far.a);
-  float3 light = (NEAR_BLOOM_GAIN * near.rgb + FAR_BLOOM_GAIN * far.rgb) * mix(1.0, 0.25, density);
+  float3 light = (NEAR_BLOOM_GAIN * near.rgb + FAR_BLOOM_GAIN * far.rgb) * mix(1.0, 0.22, density);
   // Compressing the brightest channel alone keeps the bloom saturated.
   float intensity = max(getMaxChannel(light), 0.001);
   float3 bloom = pow(light / intensity, float3(1.25)) * 0.9 * (1.0 - exp(-1.3 * intensity));
   float3 color = blendScreen(BACKING_COLOR + ARTWORK_VISIBILITY * sourceHue, bloom);
 
   float4 tube = tubes.eval(position);
-  float profile = (tube.a - 0.5 * density * near.a) / TUBE_PEAK;
+  float profile = (tube.a - 0.7 * density * near.a) / (TUBE_PEAK * (1.0 - 0.42 * density));
   float softness = 0.1 + 0.5 * pixelSize;
   color = mix(color, getStraightColor(tube), smoothstep(0.36 - softness, 0.36 + softness, profile));
   color = mix(color, float3(1), 0.86 * smoothstep(0.8 - 1.3 * softness, 0.92 + softness, profile));

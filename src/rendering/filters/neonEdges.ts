@@ -44,7 +44,7 @@ const float3 DEFAULT_GAS = float3(0.2, 0.85, 1.0);
 float4 getWeightedHue(float3 color) {
   float chroma = getChroma(color);
   float3 hue = 1.0 - (getMaxChannel(color) - color) / max(chroma, 0.001);
-  float weight = pow(max(chroma - 0.1, 0.0), 3.0) * getMaxChannel(color);
+  float weight = pow(max(chroma - 0.07, 0.0), 3.0) * getMaxChannel(color);
   return float4(hue * weight, weight);
 }
 
@@ -68,7 +68,7 @@ half4 main(float2 position) {
   coverage *= smoothstep(CONTRAST_RANGE.x, CONTRAST_RANGE.y, contrast);
 
   float4 hue = getWeightedHue(sideA.rgb) + getWeightedHue(sideB.rgb);
-  hue += 0.0002 * getWeightedHue(accentColor) + 0.0000001 * float4(DEFAULT_GAS, 1);
+  hue += 0.0001 * getWeightedHue(accentColor) + 0.00000004 * float4(DEFAULT_GAS, 1);
   float3 gas = hue.rgb / getMaxChannel(hue.rgb);
   return premultiply(mix(gas, float3(1), 0.06), coverage);
 }

@@ -9,7 +9,7 @@ uniform float pixelSize;
 
 const float MIN_LIGHTNESS = 0.57;
 const float LIGHTNESS_RANGE = 0.39;
-const float MAX_SATURATION = 0.92;
+const float MAX_SATURATION = 0.82;
 const float3 LAVENDER = float3(0.63, 0.54, 0.76);
 const float CHALK_STRENGTH = 0.2;
 

@@ -22,6 +22,7 @@ const SURFACE_GRID_PX = 52;
 const drawVinyl = defineShader(`
 uniform shader artwork;
 uniform shader normalMap;
+uniform shader cushionMask;
 uniform shader blurredCushion;
 uniform float pixelSize;
 
@@ -65,12 +66,12 @@ half4 main(float2 position) {
   float3 ink = getStraightColor(source);
   float2 slope = (normalMap.eval(position).rg * 255.0 - 128.0) / 127.0;
 
-  // The blurred cushion crosses one half at the weld between the cushion and the flat seam.
+  // The cushion darkens towards the weld and casts a shadow on the flat seam.
   float level = blurredCushion.eval(position).a;
   float shadowLevel = blurredCushion.eval(position + 0.6 * LIGHT_AZIMUTH).a;
   float3 seam = blendScreen(ink, float3(0.1)) * (0.985 - 0.2 * shadowLevel);
   float3 cushion = shadeCushion(ink, slope) * mix(0.86, 1.0, smoothstep(0.5, 0.98, level));
-  return premultiply(mix(seam, cushion, getCoverage(level - 0.5, 0.08 + 0.7 * pixelSize)), source.a);
+  return premultiply(mix(seam, cushion, cushionMask.eval(position).a), source.a);
 }
 `);
 
@@ -102,6 +103,7 @@ export const puffy: StickerFilter = {
     drawVinyl(canvas, { pixelSize: getPixelSize(grid) }, [
       createLayerShader(artwork, track),
       createSmoothLayerShader(normalMap, track),
+      createLayerShader(cushion, track),
       createLayerShader(renderBlurPass(grid, track, cushion, WELD_SIGMA), track),
     ]);
   },

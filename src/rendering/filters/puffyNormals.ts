@@ -1,5 +1,5 @@
 import type { Layer } from '../layer';
-import { createImageFromRgba, getImageSize, readRgbaPixels } from '../skiaImage';
+import { createImageFromRgba, getImageSize, readAlphaPixels } from '../skiaImage';
 
 const ITERATION_COUNT = 56;
 const OVER_RELAXATION = 1.85;
@@ -12,11 +12,11 @@ const INFLATION = 0.8;
  * Solves ∇²u = -4 inside the shape, with u = 0 outside, by successive over-relaxation. For a disc
  * √u is a hemisphere, and any other shape swells where it is wide, like an inflated membrane.
  */
-function solvePoisson(rgbaPixels: Uint8Array, widthPx: number, heightPx: number): Float32Array {
+function solvePoisson(alpha: Uint8Array, widthPx: number, heightPx: number): Float32Array {
   const cellIndices: number[] = [];
   const weights: number[] = [];
   for (let index = widthPx; index < widthPx * (heightPx - 1); index++) {
-    const coverage = rgbaPixels[4 * index + 3] / 255;
+    const coverage = alpha[index] / 255;
     if (coverage === 0) continue;
     cellIndices.push(index);
     // A partly covered cell is pulled towards 0, which places the boundary between cells.
@@ -45,7 +45,7 @@ function solvePoisson(rgbaPixels: Uint8Array, widthPx: number, heightPx: number)
 export function computeNormalMap(silhouette: Layer): Layer {
   const size = getImageSize(silhouette.image);
   const { widthPx, heightPx } = size;
-  const field = solvePoisson(readRgbaPixels(silhouette.image), widthPx, heightPx);
+  const field = solvePoisson(readAlphaPixels(silhouette.image), widthPx, heightPx);
   const pixels = new Uint8Array(4 * widthPx * heightPx).fill(128);
   for (let index = 0; index < widthPx * heightPx; index++) pixels[4 * index + 3] = 255;
   for (let index = widthPx; index < widthPx * (heightPx - 1); index++) {

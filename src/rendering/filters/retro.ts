@@ -16,8 +16,8 @@ const float3 PAPER = float3(0.965, 0.91, 0.78);
 const float3 STAIN = float3(0.84, 0.73, 0.56);
 // The transmittance of each faded ink.
 const float3 CYAN = float3(0.27, 0.68, 0.78);
-const float3 MAGENTA = float3(0.93, 0.4, 0.47);
-const float3 YELLOW = float3(1.0, 0.87, 0.4);
+const float3 MAGENTA = float3(0.92, 0.38, 0.53);
+const float3 YELLOW = float3(1.0, 0.89, 0.43);
 const float3 BLACK = float3(0.3, 0.28, 0.3);
 const float2 CYAN_SHIFT = float2(-0.26, 0.14);
 const float2 MAGENTA_SHIFT = float2(0.3, -0.16);

@@ -51,7 +51,8 @@ half4 main(float2 position) {
   float3 sideB = getColor(position - side);
   float3 color = distance(center, sideA) < distance(center, sideB) ? sideA : sideB;
   bool isThinLine = dot(sideA - center, sideB - center) > 0.0;
-  if (isThinLine) color = center;
+  // A thin line is blurred towards its surroundings, so its contrast is restored.
+  if (isThinLine) color = center + 0.8 * (center - color);
 
   float3 nearest = threadColors[0];
   for (int index = 1; index < ${THREAD_COUNT}; index++) {
@@ -98,16 +99,18 @@ half4 main(float2 position) {
   float3 random = hashCell(float2(row, floor(stitchPosition))) - 0.5;
 
   // A thread keeps one colour across its width, which serrates the boundaries.
-  float2 towardsAxis = rotatePoint(float2(0.3 * random.y, -0.55 * across * THREAD_PITCH), angle);
+  float2 towardsAxis = rotatePoint(float2(0.25 * random.y, -0.35 * across * THREAD_PITCH), angle);
   float4 threadRegion = regions.eval(position + towardsAxis);
   float3 dye = threadRegion.a > 0.0 ? threadRegion.rgb : region.rgb;
   // Thread is brighter than a photographed print, and is never pure black.
   dye = saturate(dye * 1.04 + 0.025);
 
-  float bulge = cos(PI * across) * (1.0 - pow(abs(2.0 * along), 5.0));
+  // A stitch tapers and sinks where it enters the cloth.
+  float taper = 1.0 - 0.6 * pow(abs(2.0 * along), 4.0);
+  float bulge = taper * cos(PI * min(abs(across + 0.22 * along) / taper, 0.5));
   float twist = sin(2.0 * PI * (local.x * 1.3 + 1.2 * across)) * getDetailVisibility(0.5, pixelSize);
   float visibility = getDetailVisibility(THREAD_PITCH, pixelSize);
-  float relief = visibility * (0.5 * (bulge - 0.62) + 0.035 * twist) + 0.11 * random.x;
+  float relief = visibility * (0.46 * (bulge - 0.56) + 0.035 * twist) + 0.11 * random.x;
   float facing = dot(rotatePoint(float2(1.6 * along, across), angle), LIGHT_AZIMUTH);
   float sheen = visibility * bulge * bulge * smoothstep(-0.25, 0.45, facing) * (0.2 + 0.2 * random.z);
 

@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import { Skia, StrokeCap, StrokeJoin, type SkCanvas } from 'react-native-skia';
 
 import { toRgb } from '../color';
+import { traceLayerContours } from '../contours';
 import {
   createLayerShader,
   renderBlurPass,
@@ -11,7 +12,7 @@ import {
 } from '../layer';
 import { createPolygonPath, createStrokePaint } from '../paint';
 import { defineShader } from '../shader';
-import { drawBacking, traceLayerContours } from '../stickerSource';
+import { drawBacking } from '../stickerSource';
 import type { FilterInput } from './stickerFilter';
 
 // Lengths are in sticker units.

@@ -1,29 +1,40 @@
-import { Skia, TileMode } from 'react-native-skia';
-
-import { mixColors } from '../color';
+import { toRgb } from '../color';
+import { defineShader } from '../shader';
 import { isDarkTint, type Pattern } from './pattern';
 
 /** The sky runs from the tint through these two colours. */
 const DAWN_COLORS = ['#FFD0C8', '#FFEBA6'];
+const TWILIGHT_COLORS = ['#DFCBFA', '#9FD2F5'];
 const DUSK_COLORS = ['#8A4C9C', '#FF9E7D'];
-/** The horizontal run of the gradient's axis, as a fraction of the height. */
-const SLANT = 0.1;
+
+/** A warm tint fades to cool colours, and any other tint to warm ones. */
+function selectSkyColors(tint: string): string[] {
+  if (isDarkTint(tint)) return DUSK_COLORS;
+  const [red, , blue] = toRgb(tint);
+  return red > blue ? TWILIGHT_COLORS : DAWN_COLORS;
+}
+
+const drawSky = defineShader(`
+uniform float3 colors[3];
+uniform float2 size;
+uniform float pixelSize;
+
+const float SLANT = 0.1;
+
+half4 main(float2 position) {
+  float progress = (position.y + SLANT * (position.x - size.x / 2.0)) / size.y;
+  float3 color = mix(colors[0], colors[1], smoothstep(-0.08, 0.6, progress));
+  color = mix(color, colors[2], smoothstep(0.48, 1.05, progress));
+  // Dithering prevents bands in 8-bit colour.
+  float dither = (hashCell(floor(position / pixelSize)).x - 0.5) / 255.0;
+  return half4(saturate(color + dither), 1);
+}
+`);
 
 export const gradient: Pattern = {
   defaultTint: '#A9D8F5',
-  draw(canvas, { width, height, tint, track }) {
-    const [middleColor, bottomColor] = isDarkTint(tint) ? DUSK_COLORS : DAWN_COLORS;
-    const colors = [tint, mixColors(middleColor, tint, 0.06), bottomColor];
-    const shader = Skia.Shader.MakeLinearGradient(
-      { x: (width - SLANT * height) / 2, y: 0 },
-      { x: (width + SLANT * height) / 2, y: height },
-      colors.map((color) => Skia.Color(color)),
-      [0, 0.54, 1],
-      TileMode.Clamp,
-    );
-    const paint = track(Skia.Paint());
-    paint.setShader(track(shader));
-    paint.setDither(true);
-    canvas.drawPaint(paint);
+  draw(canvas, { width, height, pixelSize, tint }) {
+    const colors = [tint, ...selectSkyColors(tint)].map(toRgb);
+    drawSky(canvas, { colors, size: [width, height], pixelSize });
   },
 };

@@ -1,0 +1,28 @@
+import { range } from 'es-toolkit';
+
+import { readPixels } from '../../test/renderingHelpers';
+import { readSample } from '../../test/samples';
+import { createImageFromRgba, createSurface, decodeImage, resizeImage } from './skiaImage';
+
+test('decodeImage rejects bytes that are not an image', () => {
+  expect(() => decodeImage(new Uint8Array(64))).toThrow('not a supported image');
+});
+
+test('decodeImage rejects a truncated PNG', () => {
+  expect(() => decodeImage(readSample('stickers/daisy.png').slice(0, 4000))).toThrow('truncated');
+});
+
+test.each([0, 1.5, 4097, NaN])('createSurface rejects a width of %d', (widthPx) => {
+  expect(() => createSurface({ widthPx, heightPx: 1 })).toThrow(RangeError);
+});
+
+test('resizeImage averages fine detail instead of aliasing', () => {
+  const pixels = range(64 * 64).flatMap((index) =>
+    index % 4 === 0 ? [255, 0, 0, 255] : [0, 0, 0, 255],
+  );
+  const stripes = createImageFromRgba(new Uint8Array(pixels), { widthPx: 64, heightPx: 64 });
+
+  const [red] = readPixels(resizeImage(stripes, { widthPx: 4, heightPx: 4 })).getPixel(1, 1);
+
+  expect(Math.abs(red - 64)).toBeLessThanOrEqual(1);
+});

@@ -2,55 +2,79 @@ import { computeGradients, type Profile } from './profiles';
 import { estimateSurfaces, type SurfaceStatistics } from './surfaceStatistics';
 
 // A score is the log-likelihood, up to a constant, that the sticker's edge is at a sample. The
-// weights come from a softmax regression on composites with exact masks (docs/cutout.md).
+// constants are rounded from a softmax regression on composites with exact masks (docs/cutout.md).
 
 /** Evidence that the edge is at a sample. */
-const EDGE_WEIGHTS = { sharpness: 5.6, brighterInside: 2.1, maskCertainty: -0.7 };
+const EDGE_WEIGHTS = {
+  sharpness: 5.6,
+  brighterInside: 2.1,
+  surfaceOnlyOutside: 2,
+  maskCertainty: -0.7,
+};
 /** Evidence that a sample is inside the sticker. It counts for every edge beyond that sample. */
 const INSIDE_WEIGHTS = { bias: 0.72, logit: 0.076, texture: -1.87, colorNovelty: 0.9 };
 const MAX_LOGIT = 6;
+/** How much darker than the surface a contact shadow typically is. */
+const SHADOW_DEPTH_RATIO = 0.2;
 /** The score of the sub-pixel search is this multiple of the gradient's logarithm. */
 const GRADIENT_WEIGHT = 4;
 const GRADIENT_NOISE = 4;
 
+/** Each term is half saturated at `gain` times the surface's own variation, plus `floor`. */
+const NOISE = {
+  luma: { gain: 6, floor: 18 },
+  chroma: { gain: 5.5, floor: 5 },
+  gradient: { gain: 0.28, floor: 4.5 },
+  peak: { gain: 1.15, floor: 2.2 },
+};
+
 /** Samples at each end of a profile that only serve as context for the others. */
 export const CONTEXT_SAMPLE_COUNT = 3;
 
-/** Returns 0 for the colour of `surface` or its shadow, approaching 1 for any other colour. */
-function getColorNovelty(profile: Profile, index: number, surface: SurfaceStatistics): number {
-  const luma = profile.luma[index] - surface.luma;
-  const redGreen = profile.redGreen[index] - surface.redGreen;
-  const yellowBlue = profile.yellowBlue[index] - surface.yellowBlue;
-  const shadowVariance = luma < 0 ? 0.04 * surface.luma * surface.luma : 0;
-  const squaredDistance =
-    (luma * luma) / (6 * surface.lumaVariance + shadowVariance + 18) +
-    (redGreen * redGreen + yellowBlue * yellowBlue) / (5.5 * surface.chromaVariance + 5);
-  return squaredDistance / (1 + squaredDistance);
+/** Returns, per sample, 0 for the colour of `surface` or its shadow and up to 1 for another. */
+function computeColorNovelties(profile: Profile, surface: SurfaceStatistics): Float32Array {
+  const { luma, redGreen, yellowBlue } = profile;
+  const lighterVariance = NOISE.luma.gain * surface.lumaVariance + NOISE.luma.floor;
+  const darkerVariance = lighterVariance + (SHADOW_DEPTH_RATIO * surface.luma) ** 2;
+  const chromaVariance = NOISE.chroma.gain * surface.chromaVariance + NOISE.chroma.floor;
+  const novelties = new Float32Array(luma.length);
+  for (let index = luma.length - 1; index >= 0; index--) {
+    const lumaOffset = luma[index] - surface.luma;
+    const redOffset = redGreen[index] - surface.redGreen;
+    const yellowOffset = yellowBlue[index] - surface.yellowBlue;
+    const squaredDistance =
+      (lumaOffset * lumaOffset) / (lumaOffset < 0 ? darkerVariance : lighterVariance) +
+      (redOffset * redOffset + yellowOffset * yellowOffset) / chromaVariance;
+    novelties[index] = squaredDistance / (1 + squaredDistance);
+  }
+  return novelties;
 }
 
 function scoreProfile(profile: Profile, gradients: Float32Array, surface: SurfaceStatistics) {
   const { luma, logits } = profile;
+  const novelties = computeColorNovelties(profile, surface);
   // Every term saturates, so that a faint outer edge can beat a strong one in the artwork.
-  const gradientNoise = 0.28 * surface.meanGradient + 4.5;
-  const peakNoise = 1.15 * surface.meanGradient + 2.2;
+  const gradientNoise = NOISE.gradient.gain * surface.meanGradient + NOISE.gradient.floor;
+  const peakNoise = NOISE.peak.gain * surface.meanGradient + NOISE.peak.floor;
   const candidateCount = gradients.length - 2 * CONTEXT_SAMPLE_COUNT;
   const scores = new Float32Array(candidateCount);
   let insideScore = 0;
   for (let candidate = 0; candidate < candidateCount; candidate++) {
     const index = candidate + CONTEXT_SAMPLE_COUNT;
-    const gradient = gradients[index];
-    const peak = gradient - (gradients[index - 2] + gradients[index + 2]) / 2;
-    const logit = Math.max(-MAX_LOGIT, Math.min(MAX_LOGIT, logits[index]));
+    const gradientScale = gradients[index] + gradientNoise;
+    const peak = gradients[index] - (gradients[index - 2] + gradients[index + 2]) / 2;
+    const sign = logits[index] < 0 ? -1 : 1;
+    const certainty = sign * logits[index] < MAX_LOGIT ? sign * logits[index] : MAX_LOGIT;
     const edgeScore =
       EDGE_WEIGHTS.sharpness * (peak > 0 ? peak / (peak + peakNoise) : 0) +
-      (EDGE_WEIGHTS.brighterInside * (luma[index - 1] - luma[index + 1])) /
-        (gradient + gradientNoise) +
-      EDGE_WEIGHTS.maskCertainty * (logit < 0 ? -logit : logit);
+      (EDGE_WEIGHTS.brighterInside * (luma[index - 1] - luma[index + 1])) / gradientScale +
+      EDGE_WEIGHTS.surfaceOnlyOutside * novelties[index - 2] * (1 - novelties[index + 2]) +
+      EDGE_WEIGHTS.maskCertainty * certainty;
     const sampleScore =
       INSIDE_WEIGHTS.bias +
-      INSIDE_WEIGHTS.logit * logit +
-      (INSIDE_WEIGHTS.texture * gradient) / (gradient + gradientNoise) +
-      INSIDE_WEIGHTS.colorNovelty * getColorNovelty(profile, index, surface);
+      INSIDE_WEIGHTS.logit * sign * certainty +
+      (INSIDE_WEIGHTS.texture * gradients[index]) / gradientScale +
+      INSIDE_WEIGHTS.colorNovelty * novelties[index];
     scores[candidate] = edgeScore + insideScore + sampleScore / 2;
     insideScore += sampleScore;
   }
@@ -68,9 +92,10 @@ export function scoreBorders(profiles: Profile[]): Float32Array[] {
 
 /** Scores each sample between the context samples by its gradient alone. */
 export function scoreGradients(profiles: Profile[]): Float32Array[] {
+  const { log } = Math;
   return profiles.map((profile) =>
     computeGradients(profile)
       .slice(CONTEXT_SAMPLE_COUNT, -CONTEXT_SAMPLE_COUNT)
-      .map((gradient) => GRADIENT_WEIGHT * Math.log(gradient + GRADIENT_NOISE)),
+      .map((gradient) => GRADIENT_WEIGHT * log(gradient + GRADIENT_NOISE)),
   );
 }

@@ -1,14 +1,17 @@
 import { partition } from 'es-toolkit';
 
-import { fillComponents, findComponents, type Component } from './components';
+import { fillComponents, findComponents, getComponentMean, type Component } from './components';
 import type { Grid, LogitMap } from './logitMap';
 import type { PixelRegion } from './pixels';
 
 const FILLED_LOGIT = 4;
-/** Smaller holes are noise in the mask. */
+/** A hole that is smaller, or has a higher mean logit, is noise in the mask. */
 const MIN_HOLE_AREA_RATIO = 0.0004;
+const MAX_HOLE_LOGIT = -0.75;
 const MAX_SAMPLE_COUNT = 2000;
+/** A colour belongs to the surface if this share of the surface has it. */
 const MIN_SURFACE_COLOR_SHARE = 0.002;
+/** A hole shows the surface if this share of it has the surface's colours. */
 const MIN_MATCHING_SHARE = 0.7;
 
 function touchesBorder(component: Component, { columnCount, rowCount }: Grid): boolean {
@@ -62,6 +65,7 @@ export function fillFalseHoles(map: LogitMap, pixels: PixelRegion): LogitMap {
 
   const showsSurface = (hole: Component) => {
     if (hole.length < MIN_HOLE_AREA_RATIO * map.logits.length) return false;
+    if (getComponentMean(hole, map.logits) > MAX_HOLE_LOGIT) return false;
     const bins = sampleColorBins(hole, map, Math.ceil(hole.length / MAX_SAMPLE_COUNT), pixels);
     const matchingBins = bins.filter((bin) => histogram[bin] >= MIN_SURFACE_COLOR_SHARE);
     return matchingBins.length >= MIN_MATCHING_SHARE * bins.length;

@@ -1,3 +1,5 @@
+import { clamp, range } from 'es-toolkit';
+
 import { getRectArea, type Rect } from './rect';
 
 /** Cells in row-major order that divide `region`, a rectangle in photo pixels. */
@@ -39,16 +41,33 @@ export function createLogitSampler(map: LogitMap): (x: number, y: number) => num
   };
 }
 
-/** Returns the logits of `map` at the centres of the cells of `grid`. */
+/** Returns the logits of `map` at the cells of `grid`, interpolated vertically, then horizontally. */
 export function resampleLogits(map: LogitMap, grid: Grid): Float32Array {
   const { region, columnCount, rowCount } = grid;
-  const sampleLogit = createLogitSampler(map);
-  const cellWidth = region.width / columnCount;
+  const source = map.logits;
+  const columnsPerPx = map.columnCount / map.region.width;
+  const rowsPerPx = map.rowCount / map.region.height;
+  const sourceColumns = range(columnCount).map((column) => {
+    const x = region.x + ((column + 0.5) * region.width) / columnCount;
+    return clamp((x - map.region.x) * columnsPerPx - 0.5, 0, map.columnCount - 1.001);
+  });
+  const lefts = sourceColumns.map(Math.floor);
+  const weights = sourceColumns.map((column) => column % 1);
+
   const logits = new Float32Array(columnCount * rowCount);
+  const line = new Float32Array(map.columnCount);
   for (let row = 0, index = 0; row < rowCount; row++) {
     const y = region.y + ((row + 0.5) * region.height) / rowCount;
+    const sourceRow = clamp((y - map.region.y) * rowsPerPx - 0.5, 0, map.rowCount - 1.001);
+    const upper = Math.floor(sourceRow) * map.columnCount;
+    const lower = upper + map.columnCount;
+    const weight = sourceRow % 1;
+    for (let left = lefts[columnCount - 1] + 1; left >= lefts[0]; left--) {
+      line[left] = source[upper + left] + (source[lower + left] - source[upper + left]) * weight;
+    }
     for (let column = 0; column < columnCount; column++) {
-      logits[index++] = sampleLogit(region.x + (column + 0.5) * cellWidth, y);
+      const left = lefts[column];
+      logits[index++] = line[left] + (line[left + 1] - line[left]) * weights[column];
     }
   }
   return logits;

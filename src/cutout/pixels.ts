@@ -33,7 +33,8 @@ export function readSquashedRegion(image: SkImage, region: Rect, sizePx: number)
       { widthPx: sizePx, heightPx: sizePx },
       (canvas) => {
         canvas.scale(sizePx / region.width, sizePx / region.height);
-        canvas.drawImageOptions(image, -region.x, -region.y, FilterMode.Linear, MipmapMode.Linear);
+        // On the CPU, blending two mipmap levels takes five times as long as using one.
+        canvas.drawImageOptions(image, -region.x, -region.y, FilterMode.Linear, MipmapMode.Nearest);
       },
       // The result is small, so uploading the photo to the GPU would cost more than it saves.
       'cpu',

@@ -14,8 +14,11 @@ export interface Profile {
   logits: Float32Array;
 }
 
-const RED_GREEN_SCALE = 1 / Math.sqrt(6);
-const YELLOW_BLUE_SCALE = 1 / Math.sqrt(18);
+const LUMA_SCALE = 1 / 256 / 3;
+const RED_GREEN_SCALE = 1 / 256 / Math.sqrt(6);
+const YELLOW_BLUE_SCALE = 1 / 256 / Math.sqrt(18);
+/** Shadows change mostly the luma, so a change of chroma is stronger evidence of an edge. */
+const CHROMA_WEIGHT = 2.5;
 
 function createProfile(sampleCount: number): Profile {
   return {
@@ -26,30 +29,32 @@ function createProfile(sampleCount: number): Profile {
   };
 }
 
-/** Returns a function that stores the bilinearly interpolated colour at (x, y) in a profile. */
+/**
+ * Returns a function that stores the bilinearly interpolated colour at (x, y) in a profile. It
+ * uses fixed-point numbers with 8 fractional bits, which interpreters handle faster than floats.
+ */
 function createColorSampler({ region, rgba }: PixelRegion) {
-  const { x: left, y: top, width, height } = region;
-  const rowBytes = width * 4;
+  const [left, top] = [region.x + 0.5, region.y + 0.5];
+  const [maxColumn, maxRow] = [(region.width - 1) * 256 - 1, (region.height - 1) * 256 - 1];
+  const rowBytes = region.width * 4;
   return (x: number, y: number, profile: Profile, index: number) => {
-    let column = x - left - 0.5;
-    let row = y - top - 0.5;
-    column = column < 0 ? 0 : column > width - 1.001 ? width - 1.001 : column;
-    row = row < 0 ? 0 : row > height - 1.001 ? height - 1.001 : row;
-    const upper = (row | 0) * rowBytes + (column | 0) * 4;
+    let column = ((x - left) * 256) | 0;
+    let row = ((y - top) * 256) | 0;
+    column = column < 0 ? 0 : column > maxColumn ? maxColumn : column;
+    row = row < 0 ? 0 : row > maxRow ? maxRow : row;
+    const upper = (row >> 8) * rowBytes + (column >> 8) * 4;
     const lower = upper + rowBytes;
-    const weightX = column - (column | 0);
-    const weightY = row - (row | 0);
-    // The weights of the upper left, upper right, lower left and lower right pixel.
-    const a = (1 - weightX) * (1 - weightY);
-    const b = weightX * (1 - weightY);
-    const c = (1 - weightX) * weightY;
-    const d = weightX * weightY;
+    // The weights of the lower right, lower left, upper right and upper left pixel.
+    const d = ((column & 255) * (row & 255)) >> 8;
+    const c = (row & 255) - d;
+    const b = (column & 255) - d;
+    const a = 256 - b - c - d;
     const red = a * rgba[upper] + b * rgba[upper + 4] + c * rgba[lower] + d * rgba[lower + 4];
     const green =
       a * rgba[upper + 1] + b * rgba[upper + 5] + c * rgba[lower + 1] + d * rgba[lower + 5];
     const blue =
       a * rgba[upper + 2] + b * rgba[upper + 6] + c * rgba[lower + 2] + d * rgba[lower + 6];
-    profile.luma[index] = (red + green + blue) / 3;
+    profile.luma[index] = (red + green + blue) * LUMA_SCALE;
     profile.redGreen[index] = (red - green) * RED_GREEN_SCALE;
     profile.yellowBlue[index] = (red + green - 2 * blue) * YELLOW_BLUE_SCALE;
   };
@@ -108,8 +113,7 @@ export function computeGradients({ luma, redGreen, yellowBlue }: Profile): Float
     const lumaChange = luma[index + 1] - luma[index - 1];
     const redChange = redGreen[index + 1] - redGreen[index - 1];
     const yellowChange = yellowBlue[index + 1] - yellowBlue[index - 1];
-    // Shadows change mostly the luma, so a change of chroma is stronger evidence of an edge.
-    const chromaEnergy = 2.5 * (redChange * redChange + yellowChange * yellowChange);
+    const chromaEnergy = CHROMA_WEIGHT * (redChange * redChange + yellowChange * yellowChange);
     gradients[index] = sqrt(lumaChange * lumaChange + chromaEnergy);
   }
   return gradients;

@@ -32,18 +32,15 @@ export function padRect({ x, y, width, height }: Rect, padding: number): Rect {
   };
 }
 
+export function clampPoint({ x, y }: Point, rect: Rect): Point {
+  return { x: clamp(x, rect.x, rect.x + rect.width), y: clamp(y, rect.y, rect.y + rect.height) };
+}
+
 /** Returns the whole pixels of `frame` that `rect` touches; empty if it lies outside `frame`. */
 export function clipToPixels(rect: Rect, frame: Rect): Rect {
-  const clampX = (x: number) => clamp(x, frame.x, frame.x + frame.width);
-  const clampY = (y: number) => clamp(y, frame.y, frame.y + frame.height);
-  const x = clampX(Math.floor(rect.x));
-  const y = clampY(Math.floor(rect.y));
-  return {
-    x,
-    y,
-    width: clampX(Math.ceil(rect.x + rect.width)) - x,
-    height: clampY(Math.ceil(rect.y + rect.height)) - y,
-  };
+  const start = { x: Math.floor(rect.x), y: Math.floor(rect.y) };
+  const end = { x: Math.ceil(rect.x + rect.width), y: Math.ceil(rect.y + rect.height) };
+  return getPointBounds([clampPoint(start, frame), clampPoint(end, frame)]);
 }
 
 export function getRectArea({ width, height }: Size): number {

@@ -11,15 +11,14 @@ import { CONTEXT_SAMPLE_COUNT, scoreBorders, scoreGradients } from './edgeScores
 import type { LogitMap } from './logitMap';
 import type { PixelRegion } from './pixels';
 import { sampleProfiles, type Profile } from './profiles';
-import { getRectArea } from './rect';
+import { clampPoint, getRectArea } from './rect';
 import { findSmoothPath } from './smoothPath';
 
 /** Lengths are in units of this fraction of the crop, so they scale with the sticker. */
 const UNIT_RATIO = 1 / 200;
 const MIN_UNIT_PX = 2;
-const MAX_LOOP_POINT_COUNT = 24;
-const SMOOTHING_ITERATION_COUNT = 3;
-const FINAL_SMOOTHING_ITERATION_COUNT = 6;
+const MAX_LOOP_POINT_COUNT = 16;
+const FINAL_SMOOTHING_COUNT = 6;
 
 interface EdgeSearch {
   /** Distance between contour points, in units. */
@@ -29,14 +28,37 @@ interface EdgeSearch {
   /** Number of candidates to either side of the contour. */
   stepCount: number;
   jumpPenalty: number;
+  /** Number of smoothing iterations before the search. */
+  smoothingCount: number;
   scoreProfiles: (profiles: Profile[]) => Float32Array[];
 }
 
 /** From wide to narrow: find the border, follow it into corners, then place it within a pixel. */
 const EDGE_SEARCHES: EdgeSearch[] = [
-  { spacing: 2, step: 0.4, stepCount: 20, jumpPenalty: 0.5, scoreProfiles: scoreBorders },
-  { spacing: 1.4, step: 0.4, stepCount: 10, jumpPenalty: 1, scoreProfiles: scoreBorders },
-  { spacing: 0.8, step: 0.13, stepCount: 3, jumpPenalty: 0.5, scoreProfiles: scoreGradients },
+  {
+    spacing: 2.6,
+    step: 0.4,
+    stepCount: 20,
+    jumpPenalty: 0.5,
+    smoothingCount: 10,
+    scoreProfiles: scoreBorders,
+  },
+  {
+    spacing: 1.4,
+    step: 0.4,
+    stepCount: 7,
+    jumpPenalty: 1,
+    smoothingCount: 6,
+    scoreProfiles: scoreBorders,
+  },
+  {
+    spacing: 0.8,
+    step: 0.13,
+    stepCount: 3,
+    jumpPenalty: 0.5,
+    smoothingCount: 2,
+    scoreProfiles: scoreGradients,
+  },
 ];
 
 function searchEdge(
@@ -49,7 +71,7 @@ function searchEdge(
   const stepPx = search.step * unitPx;
   const points = smoothContour(
     resampleContour(contour, search.spacing * unitPx),
-    SMOOTHING_ITERATION_COUNT,
+    search.smoothingCount,
   );
   const steps = getNormals(points, 2).map(({ x, y }) => ({ x: x * stepPx, y: y * stepPx }));
   const profiles = sampleProfiles(
@@ -61,7 +83,7 @@ function searchEdge(
   );
   const path = findSmoothPath(search.scoreProfiles(profiles), search.jumpPenalty);
   const moved = points.map((point, index) =>
-    movePoint(point, steps[index], path[index] - search.stepCount),
+    clampPoint(movePoint(point, steps[index], path[index] - search.stepCount), map.region),
   );
   return removeLoops(moved, MAX_LOOP_POINT_COUNT);
 }
@@ -74,5 +96,5 @@ export function refineContour(contour: Contour, map: LogitMap, pixels: PixelRegi
   );
   // A contour smaller than the search range can turn inside out.
   const isInverted = getSignedArea(refined) * getSignedArea(contour) <= 0;
-  return smoothContour(isInverted ? contour : refined, FINAL_SMOOTHING_ITERATION_COUNT);
+  return smoothContour(isInverted ? contour : refined, FINAL_SMOOTHING_COUNT);
 }

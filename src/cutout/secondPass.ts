@@ -7,6 +7,8 @@ const DETAIL_WEIGHT = 0.75;
 /** Low enough that the second pass cannot join a neighbouring sticker to this one. */
 const NEIGHBOR_LOGIT = -60;
 const BACKGROUND_LOGIT = -4;
+/** A component below this mean is a feature of the surface, not even a doubtful sticker. */
+const MIN_MEAN_LOGIT = 1;
 
 /** A soft mask with exactly one connected subject. */
 export interface SubjectMask {
@@ -49,5 +51,6 @@ export function combinePasses(
         map: fillComponents(map, others, BACKGROUND_LOGIT),
         meanLogit: getComponentMean(component, map.logits),
       };
-    });
+    })
+    .filter(({ meanLogit }) => meanLogit >= MIN_MEAN_LOGIT);
 }

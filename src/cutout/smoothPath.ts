@@ -18,8 +18,9 @@ export function findSmoothPath(scores: Float32Array[], jumpPenalty: number): num
     totals = new Float64Array(candidateCount);
     for (let candidate = 0; candidate < candidateCount; candidate++) {
       const first = candidate < MAX_JUMP ? 0 : candidate - MAX_JUMP;
-      const last = Math.min(candidateCount - 1, candidate + MAX_JUMP);
-      let bestTotal = -Infinity;
+      const last =
+        candidate + MAX_JUMP < candidateCount ? candidate + MAX_JUMP : candidateCount - 1;
+      let bestTotal = previousTotals[candidate];
       let bestPredecessor = candidate;
       for (let predecessor = first; predecessor <= last; predecessor++) {
         const jump = candidate - predecessor;

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { BoardsScreen } from '../features/boards/BoardsScreen';
 import { ExchangeScreen } from '../features/exchange/ExchangeScreen';
+import { useIncomingFiles } from '../features/exchange/useIncomingFiles';
 import { LibraryScreen } from '../features/library/LibraryScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { useAppLinks } from '../features/widget/useAppLinks';
@@ -12,6 +13,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   useAppLinks();
+  useIncomingFiles();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

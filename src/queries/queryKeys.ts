@@ -8,6 +8,7 @@ export const queryKeys = {
   getHueKey: (thumbPath: string) => ['hue', thumbPath],
   getPreviewKey: (...inputs: unknown[]) => ['preview', ...inputs],
   getExportKey: (...inputs: unknown[]) => ['export', ...inputs],
+  getImportKey: (routeKey: string) => ['import', routeKey],
   settings: ['settings'],
   entitlement: ['entitlement'],
   subscriptionVerification: ['subscriptionVerification'],

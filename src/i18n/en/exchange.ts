@@ -1,1 +1,51 @@
-export const exchange = {};
+export const exchange = {
+  beta: 'BETA',
+  open: 'Open',
+  headline: 'Swap with a friend nearby',
+  sendsDetails: 'Sends a copy with its name, shop and memo.',
+  sendsNameOnly: 'Sends a copy with its name and nothing else.',
+  includeDetails: 'Include shop and memo',
+  send: 'Send',
+  sendCount: 'Send {{selectedCount}}',
+  sendFailed: 'Those stickers couldn’t be sent. Try again.',
+  pickUpTo: 'Pick up to {{maxCount}}',
+  pickedCount: '{{selectedCount}} of {{maxCount}}',
+  selectionFull: 'You can send {{maxCount}} stickers at a time',
+  empty: {
+    message: 'Capture a sticker to send, or tap Open if a friend has sent you some.',
+    action: 'Open the camera',
+  },
+  opening: 'Opening…',
+  received_one: 'A sticker for you',
+  received_other: '{{count}} stickers for you',
+  chooseHint: 'Choose the ones you want to keep.',
+  accept: 'Accept',
+  decline: 'Decline',
+  duplicate: 'Already in your library',
+  noRoom: 'No room left',
+  afterAdding: 'Your library after adding',
+  willBeFull: 'Your free library will be full',
+  isFull: 'Your free library is full',
+  addAll: 'Add {{addableCount}} to my library',
+  addSome: 'Add {{addableCount}}',
+  addNone: 'Add to my library',
+  getPro_one: 'Get Pro to keep it',
+  getPro_other: 'Get Pro to keep all {{count}}',
+  added_one: '{{count}} sticker added',
+  added_other: '{{count}} stickers added',
+  failure: {
+    unreadable: {
+      title: "This exchange file can't be read",
+      message: 'Ask your friend to update Sticker Board and send it again.',
+    },
+    tooLarge: {
+      title: 'This file is too large',
+      message:
+        'An exchange file can be up to 25 MB. Ask your friend to send fewer stickers at a time.',
+    },
+    storageFull: {
+      title: 'Not enough storage',
+      message: 'Free up some space on your phone, then try again.',
+    },
+  },
+};

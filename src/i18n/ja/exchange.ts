@@ -1,3 +1,52 @@
 import type { exchange as english } from '../en/exchange';
 
-export const exchange: typeof english = {};
+export const exchange: typeof english = {
+  beta: 'ベータ',
+  open: '開く',
+  headline: '近くの友だちと交換しよう',
+  sendsDetails: '名前・お店・メモと一緒にコピーを送ります。',
+  sendsNameOnly: '名前だけを付けてコピーを送ります。',
+  includeDetails: 'お店とメモも送る',
+  send: '送る',
+  sendCount: '{{selectedCount}}枚を送る',
+  sendFailed: '送れませんでした。もう一度お試しください。',
+  pickUpTo: '{{maxCount}}枚まで選べます',
+  pickedCount: '{{selectedCount}} / {{maxCount}}',
+  selectionFull: '一度に送れるのは{{maxCount}}枚までです',
+  empty: {
+    message: '送るステッカーを撮影しましょう。届いたファイルは「開く」から受け取れます。',
+    action: 'カメラを開く',
+  },
+  opening: '開いています…',
+  received_one: '{{count}}枚届きました',
+  received_other: '{{count}}枚届きました',
+  chooseHint: '受け取るものを選んでください。',
+  accept: 'もらう',
+  decline: '見送る',
+  duplicate: 'ライブラリにあります',
+  noRoom: '空きがありません',
+  afterAdding: '追加後のライブラリ',
+  willBeFull: '無料ライブラリがいっぱいになります',
+  isFull: '無料ライブラリはいっぱいです',
+  addAll: '{{addableCount}}枚をライブラリに追加',
+  addSome: '{{addableCount}}枚追加',
+  addNone: 'ライブラリに追加',
+  getPro_one: 'Proで受け取る',
+  getPro_other: 'Proで{{count}}枚すべて',
+  added_one: '{{count}}枚追加しました',
+  added_other: '{{count}}枚追加しました',
+  failure: {
+    unreadable: {
+      title: 'この交換ファイルは読み込めません',
+      message: 'Sticker Boardを最新にして、もう一度送ってもらってください。',
+    },
+    tooLarge: {
+      title: 'ファイルが大きすぎます',
+      message: '交換ファイルは25 MBまでです。枚数を減らして送ってもらってください。',
+    },
+    storageFull: {
+      title: '空き容量が足りません',
+      message: '端末の空き容量を増やして、もう一度お試しください。',
+    },
+  },
+};

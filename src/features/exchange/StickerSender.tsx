@@ -1,0 +1,83 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { compact, xor } from 'es-toolkit';
+import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { NoSearchResults } from '../../components/NoSearchResults';
+import { StickerGrid, type StickerGridHandle } from '../../components/StickerGrid';
+import { StickerSearchBar } from '../../components/StickerSearchBar';
+import { useStickerSearch } from '../../components/useStickerSearch';
+import { MAX_EXCHANGE_STICKER_COUNT } from '../../domain/exchangePackage';
+import type { Sticker } from '../../domain/sticker';
+import { playHaptic } from '../../ui/haptics';
+import { useBackButton } from '../../ui/useBackButton';
+import { useTabBarClearance } from '../../ui/useBottomInset';
+import { useErrorToast } from '../../ui/useErrorToast';
+import { SendOptions } from './SendOptions';
+import { SendPanel } from './SendPanel';
+import { useSendStickers } from './useSendStickers';
+
+/** In a shorter window, relative to the text size, the send panel scrolls with the grid. */
+const MIN_HEIGHT_FOR_FIXED_PANEL = 700;
+/** A smaller library is quicker to scan than to search. */
+const MIN_SEARCHABLE_STICKER_COUNT = 31;
+
+export function StickerSender({ stickers }: { stickers: Sticker[] }) {
+  const { t } = useTranslation();
+  const { showError } = useErrorToast();
+  const { height, fontScale } = useWindowDimensions();
+  const paddingBottom = useTabBarClearance();
+  const search = useStickerSearch(stickers);
+  const gridRef = useRef<StickerGridHandle>(null);
+  useScrollToTop(gridRef);
+
+  const [pickedIds, setPickedIds] = useState<string[]>([]);
+  // A picked sticker may since have been deleted in the Library.
+  const selectedStickers = useMemo(
+    () => compact(pickedIds.map((pickedId) => stickers.find(({ id }) => id === pickedId))),
+    [pickedIds, stickers],
+  );
+  const selectedIds = selectedStickers.map(({ id }) => id);
+  const clearSelection = () => setPickedIds([]);
+  const [sendStickers, isSending] = useSendStickers(selectedStickers, clearSelection);
+  useBackButton(selectedIds.length > 0, clearSelection);
+
+  function toggleSticker({ id }: Sticker): void {
+    const nextIds = xor(selectedIds, [id]);
+    if (nextIds.length > MAX_EXCHANGE_STICKER_COUNT) {
+      showError(t('exchange.selectionFull', { maxCount: MAX_EXCHANGE_STICKER_COUNT }));
+      return;
+    }
+    playHaptic('selection');
+    setPickedIds(nextIds);
+  }
+
+  const isPanelFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_PANEL;
+  const isSearchable = stickers.length >= MIN_SEARCHABLE_STICKER_COUNT || search.isFiltering;
+  const panel = (
+    <SendPanel selectedCount={selectedIds.length} isSending={isSending} onSend={sendStickers} />
+  );
+  return (
+    <>
+      {isPanelFixed && panel}
+      <StickerGrid
+        ref={gridRef}
+        stickers={search.results}
+        searchWords={search.words}
+        selectedIds={selectedIds}
+        selectionMark="ordinal"
+        onPressSticker={toggleSticker}
+        paddingBottom={paddingBottom}
+        emptyState={<NoSearchResults search={search} />}
+        header={
+          <>
+            {!isPanelFixed && panel}
+            <SendOptions selectedCount={selectedIds.length} />
+            {isSearchable && <StickerSearchBar search={search} />}
+          </>
+        }
+      />
+    </>
+  );
+}

@@ -2,7 +2,6 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { ExclamationMarkIcon } from 'phosphor-react-native/src/icons/ExclamationMark';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 
 import { StickerImage } from '../../components/StickerImage';
 import { useBoards } from '../../queries/useBoards';
@@ -11,15 +10,13 @@ import { useServices } from '../../services/useServices';
 import { Text } from '../../ui/Text';
 import { radii, shadows, THEMES } from '../../ui/theme';
 import { ColorSchemeOverride } from '../../ui/useTheme';
+import { BOX_HEIGHT, BOX_WIDTH, BoxBack, BoxFront } from './BoxDrawing';
 
-const WIDTH = 300;
-const HEIGHT = 250;
 const MAX_HEIGHT_RATIO = { short: 0.24, tall: 0.31 };
 const SHORT_WINDOW_HEIGHT = 700;
 
 /** Like the bundled illustrations, the box has the same colours in both themes. */
 const { colors } = THEMES.light;
-const CARDBOARD = { inside: '#B98F58', flap: '#D8B27C', front: '#EDCF9F', rim: '#F6DFB5' };
 
 /** Back to front; the newest sticker takes the last position. */
 const STICKER_POSITIONS = [
@@ -44,32 +41,15 @@ export function CollectionBox({ badge }: { badge?: CollectionBoxBadge }) {
   const boardCount = useBoards().data?.length ?? 0;
   const { height } = useWindowDimensions();
   const maxHeight = height * MAX_HEIGHT_RATIO[height < SHORT_WINDOW_HEIGHT ? 'short' : 'tall'];
-  const scale = Math.min(1, maxHeight / HEIGHT);
+  const scale = Math.min(1, maxHeight / BOX_HEIGHT);
 
   return (
-    <View style={[styles.frame, { height: HEIGHT * scale }]}>
+    <View style={[styles.frame, { height: BOX_HEIGHT * scale }]}>
       <View style={[styles.canvas, { transform: [{ scale }] }]}>
         <View style={styles.shadow} />
-        <Svg aria-hidden width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
-          <Path
-            d="M62 98 L20 78 Q15 76 13 81 L3 104 Q1 109 6 111 L42 126 Z"
-            fill={CARDBOARD.flap}
-          />
-          <Path
-            d="M238 98 L280 78 Q285 76 287 81 L297 104 Q299 109 294 111 L258 126 Z"
-            fill={CARDBOARD.flap}
-          />
-          <Path d="M62 98 H238 L258 126 H42 Z" fill={CARDBOARD.inside} />
-        </Svg>
+        <BoxBack hasOutlines={stickerCount === 0} />
         <NewestStickers />
-        <Svg aria-hidden width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
-          <Path
-            d="M42 126 H258 V222 Q258 234 246 234 H54 Q42 234 42 222 Z"
-            fill={CARDBOARD.front}
-          />
-          <Rect x={42} y={136} width={216} height={6} fill={CARDBOARD.flap} opacity={0.6} />
-          <Rect x={38} y={122} width={224} height={16} rx={5} fill={CARDBOARD.rim} />
-        </Svg>
+        <BoxFront />
         <ColorSchemeOverride value="light">
           <View accessible style={styles.label}>
             <Text variant="cardTitle" allowFontScaling={false} numberOfLines={1}>
@@ -112,7 +92,7 @@ function Badge({ Icon, backgroundColor }: (typeof BADGES)[CollectionBoxBadge]) {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
-  canvas: { width: WIDTH, height: HEIGHT, flexShrink: 0 },
+  canvas: { width: BOX_WIDTH, height: BOX_HEIGHT, flexShrink: 0 },
   shadow: {
     position: 'absolute',
     left: 42,

@@ -1,5 +1,5 @@
 export const backup = {
-  title: 'Backup',
+  title: 'Back up and restore',
   backUp: 'Back up',
   restore: 'Restore',
   boardCount_one: '{{count}} board',

@@ -1,7 +1,7 @@
 import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
-  title: 'バックアップ',
+  title: 'バックアップと復元',
   backUp: 'バックアップ',
   restore: '復元',
   boardCount_one: 'ボード{{count}}枚',

@@ -12,6 +12,7 @@ import {
   type BackupManifest,
   type ManifestFile,
 } from '../../domain/backupManifest';
+import { parseJsonFile } from '../../domain/jsonFile';
 import type { FileStore } from '../../services/fileStore';
 import type { BackupArchive } from './backupArchive';
 import { BackupError } from './backupError';
@@ -33,7 +34,8 @@ export async function verifyBackup(
   assertJsonSize(COLLECTION_PATH, archive.getEntrySize(COLLECTION_PATH));
   for (const file of manifest.files) assertSize(file, archive.getEntrySize(file.path));
 
-  await archive.extractEntries(paths, createSubtask(task, 0, 0.6));
+  // With the manifest, the selection is normally the whole archive, which extracts fastest.
+  await archive.extractEntries([MANIFEST_PATH, ...paths], createSubtask(task, 0, 0.6));
   await processItems(createSubtask(task, 0.6, 1), manifest.files, (file) =>
     verifyFile(files, file, archive.getExtractedUri(file.path)),
   );
@@ -65,7 +67,7 @@ async function readJson(files: FileStore, archive: BackupArchive, path: string):
   const uri = archive.getExtractedUri(path);
   assertJsonSize(path, await files.getFileSize(uri));
   try {
-    return JSON.parse((await files.readText(uri)).replace(/^\uFEFF/, ''));
+    return parseJsonFile(await files.readText(uri));
   } catch (cause) {
     throw new BackupError('damaged', `${path} is not UTF-8 JSON`, cause);
   }

@@ -40,8 +40,8 @@ export const capture = {
   save_other: 'Save {{count}} stickers',
   saveFailed: 'That couldn’t be saved. Try again.',
   nothingToSave: 'Everything is erased. Restore some of the sticker first.',
-  limitNotice_one: '{{count}} sticker saved. Your free library is full, so the rest wait here.',
-  limitNotice_other: '{{count}} stickers saved. Your free library is full, so the rest wait here.',
+  limitNotice_one: '{{count}} sticker saved. Your free library is now full.',
+  limitNotice_other: '{{count}} stickers saved. Your free library is now full.',
   brush: {
     canvas: 'Cutout. Drag to brush, pinch to zoom.',
     erase: 'Erase',
@@ -60,7 +60,7 @@ export const capture = {
   },
   selectArea: {
     title: 'Select area',
-    hint: 'Draw a box round one sticker, and it will be cut out on its own.',
+    hint: 'Draw a box round one sticker\nto cut it out on its own.',
     confirm: 'Cut out',
     noSubject: 'Couldn’t find a sticker there. Move the box, or crop by hand.',
     timeout: 'That took too long. Try again, or crop by hand.',
@@ -103,7 +103,7 @@ export const capture = {
   discard: {
     cutoutsTitle_one: 'Discard this cutout?',
     cutoutsTitle_other: 'Discard {{count}} cutouts?',
-    cutoutsMessage: 'What you haven’t saved will be lost, with any touch-ups.',
+    cutoutsMessage: 'Unsaved cutouts and touch-ups will be lost.',
     photosTitle: 'Stop here?',
     photosMessage_one: 'This photo and {{count}} more won’t be added. Stickers you saved are kept.',
     photosMessage_other:
@@ -114,7 +114,7 @@ export const capture = {
   batch: {
     title_one: '{{count}} sticker saved',
     title_other: '{{count}} stickers saved',
-    message: 'Got them together? Add the details once, for all of them.',
+    message: 'Got them together?\nAdd the details once, for all of them.',
     discardTitle: 'Discard these details?',
     discardMessage: 'Your stickers stay in the library.',
   },

@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
-import { Canvas, Group, Paint, Picture, type SkImage } from 'react-native-skia';
+import { Canvas, Group, Paint, Picture, Shadow, type SkImage } from 'react-native-skia';
 
 import { usePictureDisposal } from '../../../components/usePictureDisposal';
 import { drawBrushStroke, drawSubject } from '../../../cutout/drawSubject';
@@ -12,6 +12,13 @@ import { useDeferredDisposal } from '../review/uiThread';
 import type { BrushGesture } from './brushGesture';
 
 const RESTORABLE_PHOTO_OPACITY = 0.35;
+
+/** The shadow keeps a white edge visible on the light checkerboard. */
+const CUTOUT_LAYER_PAINT = (
+  <Paint>
+    <Shadow dx={0} dy={1.5} blur={2} color="#2A1A0A59" />
+  </Paint>
+);
 
 interface BrushCanvasProps {
   image: SkImage;
@@ -53,14 +60,16 @@ export const BrushCanvas = memo(function BrushCanvas(props: BrushCanvasProps) {
 
   return (
     <Canvas colorSpace="srgb" style={styles.canvas}>
-      <Group transform={transform}>
-        {showsPhoto && (
-          <Group layer={<Paint opacity={RESTORABLE_PHOTO_OPACITY} />}>
+      {showsPhoto && (
+        <Group layer={<Paint opacity={RESTORABLE_PHOTO_OPACITY} />}>
+          <Group transform={transform}>
             <Picture picture={photoPicture} />
           </Group>
-        )}
-        {/* Erasing clears the current layer, which must not hold the faint photo. */}
-        <Group layer={<Paint />}>
+        </Group>
+      )}
+      {/* Erasing clears the current layer, which must not hold the faint photo. */}
+      <Group layer={CUTOUT_LAYER_PAINT}>
+        <Group transform={transform}>
           <Picture picture={subjectPicture} />
           <Picture picture={finishedPicture} />
           <Picture picture={livePicture} />

@@ -52,7 +52,7 @@ export function ShutterBar({ isShutterEnabled, onTakePhoto, onPickPhotos }: Shut
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { gap: spacing.lg, paddingTop: spacing.screen, paddingHorizontal: spacing.screen },
   row: { flexDirection: 'row', alignItems: 'center' },
-  side: { flex: 1, alignItems: 'center' },
+  side: { flex: 1, alignItems: 'flex-start', paddingHorizontal: spacing.screen },
   // The padding balances the label, so that the icon is level with the shutter.
   photos: { alignItems: 'center', gap: spacing.xs, paddingTop: 18 },
   photosIcon: { padding: 14, borderRadius: radii.capsule, backgroundColor: colors.fill },

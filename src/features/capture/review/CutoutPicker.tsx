@@ -5,8 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import type { SkImage } from 'react-native-skia';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { isPointInSubject, type Subject } from '../../../cutout/subject';
+import type { Point } from '../../../domain/placementGeometry';
 import { playHaptic } from '../../../ui/haptics';
 import { MIN_TARGET_SIZE, radii, shadows } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -36,12 +38,14 @@ export function CutoutPicker({ image, scale }: { image: SkImage; scale: number }
     playHaptic('selection');
     dispatch({ type: 'toggleCutout', cutoutId });
   };
+  const toggleCutoutAt = (point: Point) => {
+    const cutout = state.cutouts.findLast(({ subject }) => isPointInSubject(subject, point));
+    if (cutout) toggleCutout(cutout.id);
+  };
   const tapGesture = useTapGesture({
-    runOnJS: true,
     onActivate: ({ x, y }) => {
-      const point = { x: x / scale, y: y / scale };
-      const cutout = state.cutouts.findLast(({ subject }) => isPointInSubject(subject, point));
-      if (cutout) toggleCutout(cutout.id);
+      'worklet';
+      scheduleOnRN(toggleCutoutAt, { x: x / scale, y: y / scale });
     },
   });
 

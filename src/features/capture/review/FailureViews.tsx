@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import timeoutIllustration from '../../../../assets/illustrations/cutout-timeout.png';
 import peeledIllustration from '../../../../assets/illustrations/daisy-peeled.png';
@@ -31,7 +32,7 @@ export function NoSubjectView({ photo }: { photo: Photo }) {
         </ButtonRow>
       }
     >
-      <Text role="alert" variant="heading" isCentered>
+      <Text role="alert" variant="heading" isCentered style={styles.title}>
         {t('capture.failure.noSubject.title')}
       </Text>
       <Text color="textSecondary" isCentered>
@@ -102,3 +103,7 @@ export function UnusablePhotoView({ reason, onReload }: UnusablePhotoViewProps) 
     />
   );
 }
+
+const styles = StyleSheet.create({
+  title: { alignSelf: 'center', maxWidth: 256 },
+});

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useDerivedValue, useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import {
-  BlurStyle,
+  BlurMask,
   Fill,
   Group,
+  Path,
   Picture,
-  Skia,
   type SkImage,
   type SkPicture,
 } from 'react-native-skia';
@@ -13,7 +13,6 @@ import {
 import { createSubjectPath, drawSubject } from '../../../cutout/drawSubject';
 import { getEditedBounds } from '../../../cutout/encodeCutout';
 import { getRectCenter } from '../../../domain/viewport';
-import { createFillPaint } from '../../../rendering/paint';
 import { recordPicture } from '../../../rendering/recordPicture';
 import { PHOTO_SCRIM_COLOR, PHOTO_SCRIM_OPACITY, PhotoCanvas } from './PhotoCanvas';
 import { getIncludedCutouts, type DraftCutout } from './reviewState';
@@ -46,15 +45,8 @@ export function LiftedCutouts({ image, scale, cutouts, lift }: LiftedCutoutsProp
   );
 }
 
-function recordGlowingCutout(image: SkImage, cutout: DraftCutout, scale: number): SkPicture {
-  const { subject, strokes } = cutout;
-  return recordPicture((canvas, track) => {
-    const path = track(createSubjectPath(subject));
-    for (const { color, sigmaPt } of GLOWS) {
-      const paint = createFillPaint(color, track);
-      paint.setMaskFilter(track(Skia.MaskFilter.MakeBlur(BlurStyle.Outer, sigmaPt / scale, true)));
-      canvas.drawPath(path, paint);
-    }
+function recordCutout(image: SkImage, { subject, strokes }: DraftCutout): SkPicture {
+  return recordPicture((canvas) => {
     canvas.saveLayer(undefined, getEditedBounds(image, subject, strokes.present));
     drawSubject(canvas, image, subject, strokes.present);
     canvas.restore();
@@ -63,12 +55,19 @@ function recordGlowingCutout(image: SkImage, cutout: DraftCutout, scale: number)
 
 function LiftedCutout(props: Omit<LiftedCutoutsProps, 'cutouts'> & { cutout: DraftCutout }) {
   const { image, scale, cutout, lift } = props;
-  const picture = useMemo(() => recordGlowingCutout(image, cutout, scale), [image, cutout, scale]);
+  const outline = useMemo(() => createSubjectPath(cutout.subject), [cutout.subject]);
+  const picture = useMemo(() => recordCutout(image, cutout), [image, cutout]);
+  useDeferredDisposal(outline);
   useDeferredDisposal(picture);
   const liftScale = useReducedMotion() ? 0 : LIFT_SCALE;
   const transform = useDerivedValue(() => [{ scale: 1 + lift.get() * liftScale }]);
   return (
     <Group origin={getRectCenter(cutout.subject.bounds)} transform={transform}>
+      {GLOWS.map(({ color, sigmaPt }) => (
+        <Path key={color} path={outline} color={color} opacity={lift}>
+          <BlurMask blur={sigmaPt / scale} style="outer" respectCTM />
+        </Path>
+      ))}
       <Picture picture={picture} />
     </Group>
   );

@@ -26,6 +26,8 @@ import { useSegmentation } from './useSegmentation';
 const LIFT = { duration: 450, easing: Easing.out(Easing.cubic) };
 const CROSS_FADE = { duration: 150, reduceMotion: ReduceMotion.Never };
 const LIFT_HOLD_MS = 200;
+/** The part of the progress bar that is filled before segmentation reports any progress. */
+const INITIAL_FRACTIONS = { loading: 0.08, segmenting: 0.25 };
 
 /** Plays the result animation, then opens the review. Returns the animation's progress. */
 function useReveal() {
@@ -52,6 +54,8 @@ export function ProgressView({ photo }: { photo: Photo | null }) {
   const progress = useSegmentation(photo, dispatch);
   const lift = useReveal();
   const isRevealing = state.phase === 'revealing';
+  const initialFraction = INITIAL_FRACTIONS[photo ? 'segmenting' : 'loading'];
+  const fraction = isRevealing ? 1 : initialFraction + (1 - initialFraction) * progress;
   const status = isRevealing
     ? t('capture.lifted', { count: getIncludedCutouts(state.cutouts).length })
     : t('capture.lifting');
@@ -72,7 +76,7 @@ export function ProgressView({ photo }: { photo: Photo | null }) {
           <Text aria-live="polite" variant="heading" isCentered>
             {status}
           </Text>
-          <ProgressBar label={status} fraction={isRevealing ? 1 : progress} style={styles.bar} />
+          <ProgressBar label={status} fraction={fraction} style={styles.bar} />
           <TextButton
             label={t(batchPosition ? 'capture.skip' : 'common.cancel')}
             variant="compactButton"
@@ -86,6 +90,6 @@ export function ProgressView({ photo }: { photo: Photo | null }) {
 
 const styles = StyleSheet.create({
   // As high as the shutter bar, so that the photo stays where the viewfinder showed it.
-  status: { minHeight: 130, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.lg },
+  status: { minHeight: 122, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.lg },
   bar: { width: 160 },
 });

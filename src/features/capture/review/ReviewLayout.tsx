@@ -67,5 +67,10 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   inert: { pointerEvents: 'none' },
   panel: { flexGrow: 0 },
-  panelContent: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
+  panelContent: {
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+    paddingHorizontal: spacing.screen,
+  },
 });

@@ -72,6 +72,15 @@ function addSubject({ cutouts }: ReviewState, subject: Subject, opensBrush: bool
   };
 }
 
+function removeCutouts(state: ReviewState, cutoutIds: number[]): ReviewState {
+  const cutouts = state.cutouts.filter(({ id }) => !cutoutIds.includes(id));
+  // A single cutout is shown without a checkbox, so it cannot be left out.
+  return {
+    ...state,
+    cutouts: cutouts.length === 1 ? [{ ...cutouts[0], isIncluded: true }] : cutouts,
+  };
+}
+
 function updateCutout(
   state: ReviewState,
   cutoutId: number,
@@ -98,10 +107,7 @@ export function reduceReview(state: ReviewState, action: ReviewAction): ReviewSt
     case 'addSubject':
       return addSubject(state, action.subject, action.opensBrush);
     case 'removeCutouts':
-      return {
-        ...state,
-        cutouts: state.cutouts.filter(({ id }) => !action.cutoutIds.includes(id)),
-      };
+      return removeCutouts(state, action.cutoutIds);
     case 'toggleCutout':
       return updateCutout(state, action.cutoutId, ({ isIncluded }) => ({
         isIncluded: !isIncluded,

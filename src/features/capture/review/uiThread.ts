@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { SkPicture } from 'react-native-skia';
+import type { SkPath, SkPicture } from 'react-native-skia';
 import { runOnUIAsync } from 'react-native-worklets';
 
 /** Resolves once the UI thread has run what is queued for it. Drawing a disposed object throws. */
@@ -9,7 +9,7 @@ export function waitForUiThread(): Promise<void> {
   });
 }
 
-/** Disposes `picture`, recorded on the JavaScript thread, after it is replaced or unmounted. */
-export function useDeferredDisposal(picture: SkPicture): void {
-  useEffect(() => () => void waitForUiThread().then(() => picture.dispose()), [picture]);
+/** Disposes `object`, created on the JavaScript thread, after it is replaced or unmounted. */
+export function useDeferredDisposal(object: SkPicture | SkPath): void {
+  useEffect(() => () => void waitForUiThread().then(() => object.dispose()), [object]);
 }

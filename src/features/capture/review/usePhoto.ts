@@ -10,9 +10,15 @@ type PhotoState = LoadPhotoResult | { status: 'loading' } | { status: 'fileError
 
 const LOADING: PhotoState = { status: 'loading' };
 
-/** Acquires `mutex` and loads the photo. The caller releases both. */
-async function acquirePhoto(services: Services, uri: string, mutex: Mutex): Promise<PhotoState> {
+/** Acquires `mutex` and, unless aborted meanwhile, loads the photo. The caller releases both. */
+async function acquirePhoto(
+  services: Services,
+  uri: string,
+  mutex: Mutex,
+  signal: AbortSignal,
+): Promise<PhotoState> {
   await mutex.acquire();
+  if (signal.aborted) return LOADING;
   return loadPhoto(services, uri).catch(() => ({ status: 'fileError' }));
 }
 
@@ -23,9 +29,11 @@ export function usePhoto(uri: string, mutex: Mutex) {
   const [attemptIndex, setAttemptIndex] = useState(0);
 
   useEffect(() => {
-    const pendingState = acquirePhoto(services, uri, mutex);
+    const controller = new AbortController();
+    const pendingState = acquirePhoto(services, uri, mutex, controller.signal);
     void pendingState.then(setPhotoState);
     return () => {
+      controller.abort();
       void Promise.all([pendingState, waitForUiThread()]).then(([state]) => {
         if (state.status === 'loaded') releasePhoto(services, state.photo);
         mutex.release();

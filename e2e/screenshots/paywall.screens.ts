@@ -1,8 +1,10 @@
 import { captureScreens } from './captureScreens';
+import { configureLegalUrls } from './legalUrls';
 
 const seed = { boards: [{ title: 'One' }, { title: 'Two' }, { title: 'Three' }] };
 
 captureScreens('paywall', { seed }, async ({ app, page, t, capture }) => {
+  await configureLegalUrls(page);
   await app.updateState({ storeAnswer: 'unresponsive' });
   await app.pressButton(t('boards.new'));
   await capture('paywall-loading');

@@ -1,6 +1,7 @@
 import { SAMPLE_COLLECTION } from '../../dev/sampleCollection';
 import { expect } from '../support/fixtures';
 import { captureScreens } from './captureScreens';
+import { configureLegalUrls } from './legalUrls';
 
 const matchStart = (text: string) => new RegExp(`^${text}`);
 
@@ -31,6 +32,7 @@ captureScreens('settings', {}, async ({ app, page, t, capture }) => {
   await capture('language');
   await app.pressButton(t('common.back'));
 
+  await configureLegalUrls(page);
   await app.pressButton(matchStart(t('settings.about.title')));
   await capture('about');
   await app.pressButton(t('settings.licences.title'));

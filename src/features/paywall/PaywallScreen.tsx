@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
     paddingTop: spacing.screen,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.md,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,

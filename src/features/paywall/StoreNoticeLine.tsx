@@ -4,11 +4,11 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
-import { useTheme } from '../../ui/useTheme';
+import { radii, spacing } from '../../ui/theme';
+import { createThemedStyles, useTheme } from '../../ui/useTheme';
 import type { StoreNotice } from './useStoreActions';
 
 const APPEARANCES = {
@@ -22,6 +22,7 @@ const APPEARANCES = {
 
 export function StoreNoticeLine({ notice }: { notice: StoreNotice }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { colors } = useTheme();
   const { NoticeIcon, color } = APPEARANCES[notice.status];
   const storeMessage = notice.status === 'refused' ? notice.message : '';
@@ -29,7 +30,9 @@ export function StoreNoticeLine({ notice }: { notice: StoreNotice }) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <View role="alert" style={styles.notice}>
-      <NoticeIcon size={18} weight="bold" color={colors[color]} />
+      <View>
+        <NoticeIcon size={18} weight="bold" color={colors[color]} />
+      </View>
       <Text variant="label" color={color} maxFontSizeMultiplier={1.4} style={styles.message}>
         {message}
       </Text>
@@ -37,7 +40,17 @@ export function StoreNoticeLine({ notice }: { notice: StoreNotice }) {
   );
 }
 
-const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+const useStyles = createThemedStyles(({ colors }) => ({
+  notice: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 11,
+    borderRadius: radii.tile,
+    backgroundColor: colors.surface,
+  },
   message: { flexShrink: 1 },
-});
+}));

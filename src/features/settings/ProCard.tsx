@@ -18,7 +18,7 @@ import { radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { createThemedStyles } from '../../ui/useTheme';
 
-const SEAL_SIZE = 108;
+const SEAL_SIZE = 116;
 
 function useCardTexts() {
   const { t } = useTranslation();
@@ -90,7 +90,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   actionLabel: { color: colors.accentFill },
   daisy: {
     position: 'absolute',
-    right: 76,
+    right: 84,
     bottom: -28,
     width: 72,
     height: 72,
@@ -99,7 +99,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   seal: {
     position: 'absolute',
     right: -10,
-    bottom: -24,
+    bottom: -28,
     width: SEAL_SIZE,
     height: SEAL_SIZE,
     transform: [{ rotate: '10deg' }],

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ScrollViewInstance } from 'react-native';
 
 import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
@@ -15,7 +15,7 @@ import { SubscriptionRows } from './SubscriptionRows';
 export function SettingsScreen() {
   const { t } = useTranslation();
   const paddingBottom = useTabBarClearance();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   useScrollToTop(scrollViewRef);
   return (
     <Screen edges={['top']}>

@@ -54,7 +54,7 @@ const EDGE_SEARCHES: EdgeSearch[] = [
   {
     spacing: 0.8,
     step: 0.13,
-    stepCount: 3,
+    stepCount: 4,
     jumpPenalty: 0.5,
     smoothingCount: 2,
     scoreProfiles: scoreGradients,

@@ -1,8 +1,10 @@
 import { Portal, PortalProvider } from '@gorhom/portal';
 import {
   createContext,
+  Fragment,
   use,
   useEffect,
+  useId,
   useState,
   type Dispatch,
   type ReactNode,
@@ -41,5 +43,11 @@ export function Overlay({ isModal, children }: { isModal: boolean; children: Rea
     setModalCount?.((count) => count + 1);
     return () => setModalCount?.((count) => count - 1);
   }, [isModal, setModalCount]);
-  return <Portal>{children}</Portal>;
+  // The host renders all overlays as one array, so each needs a key of its own.
+  const overlayId = useId();
+  return (
+    <Portal>
+      <Fragment key={overlayId}>{children}</Fragment>
+    </Portal>
+  );
 }

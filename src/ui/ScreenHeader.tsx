@@ -48,7 +48,7 @@ export function ScreenHeader(props: ScreenHeaderProps) {
           subtitle
         )}
       </View>
-      <View style={styles.trailing}>{trailing}</View>
+      <View style={styles.trailing}>{trailing ?? <View style={styles.spacer} />}</View>
     </View>
   );
 }
@@ -64,4 +64,6 @@ const styles = StyleSheet.create({
   leading: { flexGrow: 1, minWidth: MIN_TARGET_SIZE, alignItems: 'flex-start' },
   titles: { flexShrink: 1, alignItems: 'center' },
   trailing: { flexGrow: 1, minWidth: MIN_TARGET_SIZE, alignItems: 'flex-end' },
+  // Balances the leading button, so that the title is centred.
+  spacer: { width: MIN_TARGET_SIZE },
 });

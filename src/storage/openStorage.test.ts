@@ -136,16 +136,16 @@ describe('a database that cannot be used', () => {
 describe('the queue', () => {
   test('hides an open transaction from reads', async () => {
     await addStickers(storage, 1);
-    let concurrentRead;
+    const concurrentReads: Promise<unknown>[] = [];
 
     const write = storage.write(async (transaction) => {
       await transaction.runStatement('DELETE FROM stickers');
-      concurrentRead = listStickers(storage);
+      concurrentReads.push(listStickers(storage));
       throw new Error('Rolled back');
     });
 
     await expect(write).rejects.toThrow('Rolled back');
-    expect(await concurrentRead).toHaveLength(1);
+    expect(await concurrentReads[0]).toHaveLength(1);
   });
 
   test('reports SQLITE_FULL and continues once there is space', async () => {

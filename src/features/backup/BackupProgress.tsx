@@ -29,7 +29,7 @@ export function BackupProgress({ operation, percent, onCancel }: BackupProgressP
       }
     >
       <ProgressBar label={title} fraction={percent / 100} style={styles.progressBar} />
-      <Text aria-hidden variant="heading" color="accent" isCentered>
+      <Text variant="heading" color="accent" isCentered>
         {t('backup.progress.percent', { percent })}
       </Text>
     </BackupLayout>

@@ -24,7 +24,7 @@ export interface TestApp {
   storage: Storage;
 }
 
-export type ZipEntries = Record<string, Uint8Array>;
+type ZipEntries = Record<string, Uint8Array>;
 
 export async function openEmptyApp(overrides: Partial<FakeServices> = {}): Promise<TestApp> {
   const services = { ...createFakeServices(), ...overrides };

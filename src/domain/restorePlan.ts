@@ -10,7 +10,7 @@ export interface LocalVersions {
   boards: (RowVersion & { restoreKey: string | null })[];
 }
 
-export interface RestorePlan {
+interface RestorePlan {
   addedStickers: BackupSticker[];
   /** Stickers whose details are newer in the backup. */
   updatedStickers: BackupSticker[];

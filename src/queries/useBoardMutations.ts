@@ -9,7 +9,7 @@ import { queryKeys } from './queryKeys';
 import { useStorage } from './useStorage';
 
 /** A mutation that settles once every board query is current. */
-export function useBoardMutation<Variables, Result>(
+function useBoardMutation<Variables, Result>(
   operation: (storage: Storage, variables: Variables) => Promise<Result>,
 ) {
   const storage = useStorage();

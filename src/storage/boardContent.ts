@@ -9,7 +9,7 @@ import { selectValues } from './sql';
 import type { Storage } from './storage';
 import type { DatabaseReader } from './transaction';
 
-export interface BoardContentUpdate {
+interface BoardContentUpdate {
   boardId: string;
   content: BoardContent;
 }

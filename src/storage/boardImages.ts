@@ -5,7 +5,7 @@ import type { Storage } from './storage';
 
 type BoardImages = Pick<Board, 'background' | 'snapshotPath'>;
 
-export interface RenderedSnapshot {
+interface RenderedSnapshot {
   boardId: string;
   /** The `contentRevision` of the board that was rendered. */
   contentRevision: number;

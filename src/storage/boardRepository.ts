@@ -15,13 +15,13 @@ import { selectNumber } from './sql';
 import type { Storage } from './storage';
 import type { DatabaseReader } from './transaction';
 
-export interface NewBoard {
+interface NewBoard {
   title: string;
   aspect: BoardAspect;
   background?: Background;
 }
 
-export interface BoardTitle {
+interface BoardTitle {
   boardId: string;
   title: string;
 }

@@ -2,7 +2,7 @@ import type { FileStore } from '../services/fileStore';
 
 const IMAGE_DIRECTORIES = ['stickers', 'thumbnails', 'backgrounds', 'snapshots'] as const;
 
-export interface ImageFile {
+interface ImageFile {
   /** Relative to the document directory. */
   path: string;
   sizeBytes: number;

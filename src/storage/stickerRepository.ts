@@ -21,7 +21,7 @@ export interface NewSticker {
   importSha256?: string;
 }
 
-export interface CreateStickersResult {
+interface CreateStickersResult {
   /** `savedStickers[index]` was created from `newStickers[index]`. */
   savedStickers: Sticker[];
   /** The number of trailing `newStickers` that exceeded the free limit. */

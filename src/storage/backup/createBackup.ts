@@ -24,7 +24,7 @@ import {
 } from './backupTask';
 import { listImagePaths, selectBackupCollection } from './collectionExport';
 
-export interface CreatedBackup {
+interface CreatedBackup {
   uri: string;
   createdAt: string;
   sizeBytes: number;

@@ -187,6 +187,15 @@ test('rejects when aborted', async () => {
   await expect(rendering).rejects.toBeInstanceOf(AbortError);
 });
 
+test('an export reads the full-size file of even a small placement', async () => {
+  const { files, sticker, renderPixels } = await setUpBoard([{ scale: 0.1 }]);
+  const readBytes = jest.spyOn(files, 'readBytes');
+
+  await renderPixels({ aspect: '9:16', longEdgePx: EXPORT_EDGE_PX });
+
+  expect(readBytes).toHaveBeenCalledWith(files.getDocumentUri(sticker.imagePath));
+});
+
 test('rejects rather than leaving out a sticker whose file is missing', async () => {
   const { files, sticker, renderPixels } = await setUpBoard([{}]);
   await files.deleteFile(files.getDocumentUri(sticker.thumbPath));

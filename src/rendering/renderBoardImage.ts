@@ -48,6 +48,8 @@ async function waitForNextStep({ gate, signal }: BoardImageRequest): Promise<voi
 async function drawContent(surface: SkSurface, images: SceneImages, request: BoardImageRequest) {
   const { background, placements } = request.content;
   const size = { width: surface.width(), height: surface.height() };
+  // A snapshot may read thumbnails. An export always reads the full-size files.
+  const isSnapshot = request.longEdgePx <= SNAPSHOT_EDGE_PX;
   const drawAndFlush = (drawing: Omit<BoardDrawing, 'size'>) => {
     drawBoard(surface.getCanvas(), { size, ...drawing });
     // Pending GPU commands keep their images alive.
@@ -67,7 +69,9 @@ async function drawContent(surface: SkSurface, images: SceneImages, request: Boa
     if (stickerFiles === undefined) continue;
     await waitForNextStep(request);
     const options = getRenderOptions(placement, stickerFiles, size.width);
-    const sticker = await images.loadSticker(createStickerJob(stickerFiles, options));
+    const sticker = await images.loadSticker(
+      createStickerJob(stickerFiles, options, isSnapshot ? undefined : stickerFiles.imagePath),
+    );
     drawAndFlush({ background: null, items: [{ sticker, transform: placement }] });
     images.stickers.evict(MAX_REUSED_STICKER_BYTES);
   }

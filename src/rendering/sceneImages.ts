@@ -6,7 +6,7 @@ import { renderBackgroundImage } from './backgroundImage';
 import { ImageCache } from './imageCache';
 import type { StickerJob } from './scenePlan';
 import { getImageSizeBytes, type PixelSize } from './skiaImage';
-import { loadStickerSource, selectArtworkPath, type StickerSource } from './stickerSource';
+import { loadStickerSource, type StickerSource } from './stickerSource';
 import {
   disposeStyledSticker,
   getStyledStickerSizeBytes,
@@ -40,10 +40,9 @@ export class SceneImages {
   }
 
   /** Returns the cached result of the job, or renders it. Calls must not overlap. */
-  async loadSticker({ key, sticker, options }: StickerJob): Promise<StyledSticker> {
+  async loadSticker({ key, sticker, artworkPath, options }: StickerJob): Promise<StyledSticker> {
     const cachedSticker = this.stickers.get(key);
     if (cachedSticker !== undefined) return cachedSticker;
-    const artworkPath = selectArtworkPath(sticker, options.edgePx);
     const sourceKey = `${sticker.id}|${artworkPath}`;
     let source = this.sources.get(sourceKey);
     if (source === undefined) {

@@ -27,14 +27,21 @@ export interface StickerJob {
   /** Equal for jobs that differ at most in resolution. */
   styleKey: string;
   sticker: StickerFiles;
+  /** The sticker's `imagePath` or `thumbPath`. */
+  artworkPath: string;
   options: StickerRenderOptions;
 }
 
-export function createStickerJob(sticker: StickerFiles, options: StickerRenderOptions): StickerJob {
+/** By default the job reads the thumbnail if that has enough pixels. */
+export function createStickerJob(
+  sticker: StickerFiles,
+  options: StickerRenderOptions,
+  artworkPath = options.edgePx <= THUMBNAIL_EDGE_PX ? sticker.thumbPath : sticker.imagePath,
+): StickerJob {
   const { filter, outlineColor, outlineWidth } = options.style;
   const styleKey = [sticker.id, sticker.imagePath, filter, outlineColor, outlineWidth].join('|');
-  const key = [styleKey, options.edgePx, options.shadowScale].join('|');
-  return { key, styleKey, sticker, options };
+  const key = [styleKey, artworkPath, options.edgePx, options.shadowScale].join('|');
+  return { key, styleKey, sticker, artworkPath, options };
 }
 
 function limitJobResolution({ sticker, options }: StickerJob, maxEdgePx: number): StickerJob {

@@ -2,7 +2,13 @@ import { range } from 'es-toolkit';
 
 import { readPixels } from '../../test/renderingHelpers';
 import { readSample } from '../../test/samples';
-import { createImageFromRgba, createSurface, decodeImage, resizeImage } from './skiaImage';
+import {
+  createImageFromRgba,
+  createSurface,
+  decodeImage,
+  encodePng,
+  resizeImage,
+} from './skiaImage';
 
 test('decodeImage rejects bytes that are not an image', () => {
   expect(() => decodeImage(new Uint8Array(64))).toThrow('not a supported image');
@@ -25,4 +31,13 @@ test('resizeImage averages fine detail instead of aliasing', () => {
   const [red] = readPixels(resizeImage(stripes, { widthPx: 4, heightPx: 4 })).getPixel(1, 1);
 
   expect(Math.abs(red - 64)).toBeLessThanOrEqual(1);
+});
+
+test('resizing a decoded PNG leaves no dark fringe beside transparent pixels', () => {
+  const pixels = new Uint8Array([255, 255, 255, 255, 0, 0, 0, 0]);
+  const pngBytes = encodePng(createImageFromRgba(pixels, { widthPx: 2, heightPx: 1 }));
+
+  const resized = resizeImage(decodeImage(pngBytes), { widthPx: 8, heightPx: 1 });
+
+  expect(readPixels(resized).getPixel(4, 0).slice(0, 3)).toEqual([255, 255, 255]);
 });

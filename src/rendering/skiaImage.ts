@@ -43,7 +43,41 @@ export function isTruncatedPng(bytes: Uint8Array): boolean {
   return true;
 }
 
+function readPixelBytes(image: SkImage, alphaType: AlphaType): Uint8Array {
+  const pixels = image.readPixels(0, 0, {
+    width: image.width(),
+    height: image.height(),
+    colorType: ColorType.RGBA_8888,
+    alphaType,
+  });
+  if (pixels === null) throw new Error('The pixels of the image are unreadable');
+  return pixels as Uint8Array;
+}
+
+function createImageFromBytes(
+  pixels: Uint8Array,
+  { widthPx, heightPx }: PixelSize,
+  alphaType: AlphaType,
+): SkImage {
+  const image = runInDisposalScope((track) =>
+    Skia.Image.MakeImage(
+      { width: widthPx, height: heightPx, colorType: ColorType.RGBA_8888, alphaType },
+      track(Skia.Data.fromBytes(pixels)),
+      widthPx * BYTES_PER_PIXEL,
+    ),
+  );
+  if (image === null) {
+    throw new RangeError(`${pixels.length} bytes are not a ${widthPx} × ${heightPx} RGBA image`);
+  }
+  return image;
+}
+
+/** The copy is premultiplied. Scaling would otherwise mix transparent black into the edges. */
 function copyToCpuMemory(image: SkImage): SkImage {
+  if (image.getImageInfo().alphaType === AlphaType.Unpremul) {
+    const pixels = readPixelBytes(image, AlphaType.Premul);
+    return createImageFromBytes(pixels, getImageSize(image), AlphaType.Premul);
+  }
   const copy = image.makeNonTextureImage();
   if (copy === null) throw new Error('The pixels of the image are unreadable');
   return copy;
@@ -138,14 +172,7 @@ export function resizeImage(image: SkImage, size: PixelSize): SkImage {
 
 /** Returns the pixels as rows of RGBA bytes that are not premultiplied. */
 export function readRgbaPixels(image: SkImage): Uint8Array {
-  const pixels = image.readPixels(0, 0, {
-    width: image.width(),
-    height: image.height(),
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-  });
-  if (pixels === null) throw new Error('The pixels of the image are unreadable');
-  return pixels as Uint8Array;
+  return readPixelBytes(image, AlphaType.Unpremul);
 }
 
 /** Returns one alpha byte for each pixel, row by row. It loops in JavaScript, so use small images. */
@@ -158,23 +185,8 @@ export function readAlphaPixels(image: SkImage): Uint8Array {
 }
 
 /** Creates an image from rows of RGBA bytes that are not premultiplied. */
-export function createImageFromRgba(pixels: Uint8Array, { widthPx, heightPx }: PixelSize): SkImage {
-  const image = runInDisposalScope((track) =>
-    Skia.Image.MakeImage(
-      {
-        width: widthPx,
-        height: heightPx,
-        colorType: ColorType.RGBA_8888,
-        alphaType: AlphaType.Unpremul,
-      },
-      track(Skia.Data.fromBytes(pixels)),
-      widthPx * BYTES_PER_PIXEL,
-    ),
-  );
-  if (image === null) {
-    throw new RangeError(`${pixels.length} bytes are not a ${widthPx} × ${heightPx} RGBA image`);
-  }
-  return image;
+export function createImageFromRgba(pixels: Uint8Array, size: PixelSize): SkImage {
+  return createImageFromBytes(pixels, size, AlphaType.Unpremul);
 }
 
 export function encodePng(image: SkImage): Uint8Array {

@@ -2,7 +2,7 @@ import { once } from 'es-toolkit';
 import type { SkCanvas } from 'react-native-skia';
 
 import { hashText } from '../domain/random';
-import { THUMBNAIL_EDGE_PX, type Sticker } from '../domain/sticker';
+import type { Sticker } from '../domain/sticker';
 import type { FileStore } from '../services/fileStore';
 import { traceLayerContours, type Contour } from './contours';
 import { runInDisposalScope } from './disposalScope';
@@ -25,11 +25,6 @@ export interface StickerSource {
   seed: number;
   sizeBytes: number;
   dispose: () => void;
-}
-
-/** Returns the path of the smallest file that has `edgePx` pixels on its long edge, if any has. */
-export function selectArtworkPath(sticker: StickerFiles, edgePx: number): string {
-  return edgePx <= THUMBNAIL_EDGE_PX ? sticker.thumbPath : sticker.imagePath;
 }
 
 /** `artworkPath` is the sticker's `imagePath` or `thumbPath`. Rejects if a file is unreadable. */

@@ -24,7 +24,7 @@ half4 main(float2 position) {
   float saturation = chroma / max(1.0 - abs(2.0 * lightness - 1.0), 0.25);
   float newLightness = MIN_LIGHTNESS + LIGHTNESS_RANGE * pow(max(lightness, 0.001), 0.8);
   float newChroma = MAX_SATURATION * smoothstep(-0.1, 0.75, saturation) * min(1.0, 12.0 * chroma) * (2.0 - 2.0 * newLightness);
-  newChroma *= mix(0.72, 1.0, smoothstep(0.15, 0.5, lightness));
+  newChroma *= mix(0.6, 1.0, smoothstep(0.15, 0.5, lightness));
   float3 pastel = newLightness + (color - lightness) * newChroma / max(chroma, 0.001);
 
   pastel = mix(pastel, color, smoothstep(0.85, 1.0, lightness));

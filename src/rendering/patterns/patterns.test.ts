@@ -26,8 +26,12 @@ describe.each(PATTERN_IDS)('%s', (patternId) => {
   });
 
   test('takes the colour of its tint', () => {
+    // Only the top quarter counts, because the gradient fades from its tint to other colours.
     const getRedness = (tint: string) =>
-      meanBy(listColors(renderSquare(patternId, tint)), ([red, , blue]) => red - blue);
+      meanBy(
+        listColors(renderSquare(patternId, tint)).slice(0, 16 * 64),
+        ([red, , blue]) => red - blue,
+      );
 
     expect(getRedness('#FFA0A0') - getRedness('#A0A0FF')).toBeGreaterThan(25);
   });

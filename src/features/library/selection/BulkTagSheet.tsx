@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
+import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { TagIcon } from 'phosphor-react-native/src/icons/Tag';
 import { useState } from 'react';
@@ -138,7 +138,7 @@ function TagChip({ choice, stickerCount, onPress }: TagChipProps) {
       accessibilityLabel={
         isPartial ? t('library.bulkTag.partialTag', { tag, taggedCount, stickerCount }) : tag
       }
-      icon={{ all: CheckIcon, some: MinusIcon, none: undefined }[coverage]}
+      icon={{ all: CheckIcon, some: CircleHalfIcon, none: undefined }[coverage]}
       isSelected={coverage === 'all'}
       onPress={onPress}
     />

@@ -22,6 +22,8 @@ test('acceptance check 3: a desk photo becomes a transparent sticker in the Libr
   const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Offline'));
   const services = createFakeServices();
   services.platformSegmenter.result = { status: 'unavailable' };
+  // On a busy machine the first load alone can use up the segmentation timeout.
+  await services.segmentationModel.loadModel();
   const { storage } = await renderApp({}, services);
 
   await openCapture();

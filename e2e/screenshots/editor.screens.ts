@@ -41,7 +41,7 @@ captureScreens('editor', { seed }, async ({ app, page, t, capture }) => {
   await capture('storage-full');
   await app.updateState({ isStorageFull: false });
 
-  await app.pressButton(t('common.ok'));
+  await page.getByText(t('common.notEnoughStorage')).waitFor({ state: 'hidden' });
   await app.pressButton(t('editor.autoArrange'));
   await editor.waitForImages();
   await capture('editor-arranged');

@@ -3,7 +3,7 @@ import { MAX_PLACEMENT_COUNT, type Placement } from './placement';
 import { getFootprint, getUnitBoardSize, type BoardGeometry } from './placementFootprint';
 import { PLAIN_STYLE } from './stickerStyle';
 
-export type PlacementIdentity = Pick<Placement, 'id' | 'boardId' | 'stickerId'>;
+type PlacementIdentity = Pick<Placement, 'id' | 'boardId' | 'stickerId'>;
 
 const INITIAL_PROPERTIES = { x: 0.5, y: 0.5, scale: 1, rotation: 0, locked: false, ...PLAIN_STYLE };
 

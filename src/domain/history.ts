@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
-export const MAX_UNDO_STEP_COUNT = 50;
+const MAX_UNDO_STEP_COUNT = 50;
 
 export interface History<State> {
   /** Oldest first. */

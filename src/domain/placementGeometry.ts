@@ -18,7 +18,7 @@ export interface PlacementFrame extends Size {
   rotation: number;
 }
 
-export function toRadians(angleDegrees: number): number {
+function toRadians(angleDegrees: number): number {
   'worklet';
   return (angleDegrees * Math.PI) / 180;
 }

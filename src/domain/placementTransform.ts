@@ -2,7 +2,7 @@ import { clampNumber } from './clampNumber';
 import { MAX_PLACEMENT_SCALE, MIN_PLACEMENT_SCALE, type PlacementTransform } from './placement';
 
 /** Returns the equivalent angle in [-180, 180). */
-export function normalizeAngle(angleDegrees: number): number {
+function normalizeAngle(angleDegrees: number): number {
   'worklet';
   return angleDegrees - 360 * Math.floor((angleDegrees + 180) / 360);
 }

@@ -13,7 +13,7 @@ export interface Guides {
 
 export const NO_GUIDES: Guides = { isCenteredX: false, isCenteredY: false, isAtRightAngle: false };
 
-export interface SnapOptions {
+interface SnapOptions {
   /** The board's size on screen, which makes the snap distance independent of the zoom. */
   boardSizePt: Size;
   snapsPosition: boolean;

@@ -12,7 +12,7 @@ export const editor: typeof english = {
   backward: '背面へ',
   lock: 'ロック',
   unlock: 'ロック解除',
-  lockedNotice: '{{name}}はロック中です',
+  lockedNotice: '{{name}}はロック中',
   stickerAdded: '{{name}}を追加しました',
   boardFull: 'このボードはいっぱいです。貼れるのは{{maxPlacementCount}}枚までです。',
   zoomIn: 'ズーム{{percent}}%、拡大する',

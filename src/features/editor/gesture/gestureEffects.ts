@@ -18,7 +18,7 @@ export interface GestureListener {
   onViewportChange: (viewport: Viewport) => void;
 }
 
-export interface GestureEnvironment {
+interface GestureEnvironment {
   values: BoardValues;
   listener: GestureListener;
   isMotionReduced: boolean;

@@ -11,7 +11,7 @@ import { snapTransform, type Guides } from '../../../domain/snapping';
 import { getPivotMotion, getTouchMotion, type Motion } from '../../../domain/touchMotion';
 import { projectToBoard, type Viewport } from '../../../domain/viewport';
 
-export interface TransformInput {
+interface TransformInput {
   /** A touch on the sticker itself acts as the `move` handle. */
   handle: Handle;
   startTransform: PlacementTransform;

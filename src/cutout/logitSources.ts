@@ -6,7 +6,7 @@ import { readSquashedRegion } from './pixels';
 import type { Rect } from './rect';
 
 /** The side of the square that the bundled model takes and returns. */
-export const MODEL_INPUT_SIZE_PX = 192;
+const MODEL_INPUT_SIZE_PX = 192;
 
 /** The logit of a white pixel in a platform mask; black is its negative. */
 const PLATFORM_MASK_LOGIT = 8;

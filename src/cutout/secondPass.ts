@@ -11,7 +11,7 @@ const BACKGROUND_LOGIT = -4;
 const MIN_MEAN_LOGIT = 1;
 
 /** A soft mask with exactly one connected subject. */
-export interface SubjectMask {
+interface SubjectMask {
   map: LogitMap;
   meanLogit: number;
 }

@@ -9,6 +9,8 @@ export interface Notice {
   text: string;
 }
 
+/** A blank line, or the start of a list item. */
+const PARAGRAPH_BREAK_PATTERN = /\n\s*\n|\n(?= *(?:\*|\d\.) )/;
 const NOTICE_FILE_PATTERN = /^(licen[cs]e|notice|copying)/i;
 
 /** Installed packages whose licence file has the standard wording of each licence. */
@@ -22,7 +24,7 @@ function reflowText(text: string): string {
   return text
     .replaceAll('\r', '')
     .replace(/^\/\/|^[-=]{4,}$/gm, '')
-    .split(/\n\s*\n/)
+    .split(PARAGRAPH_BREAK_PATTERN)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean)
     .join('\n\n');

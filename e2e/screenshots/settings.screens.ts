@@ -18,6 +18,7 @@ captureScreens('widget', { seed: SAMPLE_COLLECTION }, async ({ app, page, t, cap
 
 captureScreens('settings', {}, async ({ app, page, t, capture }) => {
   await page.evaluate(() => window.preview.services.links.deliverUrl('stickerboard://board/gone'));
+  await page.getByText(t('widget.noBoards')).waitFor();
   await capture('widget-no-boards');
   await app.pressButton(t('common.back'));
 

@@ -62,6 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   logo: { width: '46%', aspectRatio: 1 },
   layer: { position: 'absolute', inset: 0, borderRadius: radii.toolbar, overflow: 'hidden' },
-  backdrop: { position: 'absolute', inset: 0, opacity: 0.6 },
+  // The overhang hides the edge of the blur.
+  backdrop: { position: 'absolute', inset: -spacing.xl, opacity: 0.6 },
   snapshot: { flex: 1 },
 }));

@@ -60,7 +60,7 @@ export function BoardPicker({ isOpen, title, onClose, onPick }: BoardPickerProps
             <Tile
               key={board.id}
               title={board.title}
-              subtitle={t('common.stickerCount', { count: board.placementCount })}
+              subtitle={t('library.boardPicker.stickerCount', { count: board.placementCount })}
               onPress={() => pickBoard(board)}
             >
               <BoardThumbnail

@@ -37,5 +37,5 @@ export function FreeTierCounter({ stickerCount }: { stickerCount: number }) {
 }
 
 const styles = StyleSheet.create({
-  counter: { minWidth: 58, justifyContent: 'center', gap: spacing.xs },
+  counter: { justifyContent: 'center', gap: spacing.xs },
 });

@@ -75,6 +75,8 @@ export const library = {
   },
   boardPicker: {
     newBoard: 'New board',
+    stickerCount_one: '{{count}} sticker',
+    stickerCount_other: '{{count}} stickers',
     added_one: 'Added to {{title}}',
     added_other: '{{count}} stickers added to {{title}}',
     open: 'Open',

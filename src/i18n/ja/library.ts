@@ -4,7 +4,7 @@ export const library: typeof english = {
   select: '選択',
   addToBoard: 'ボードに貼る',
   counter: {
-    limit: ' / {{limit}}',
+    limit: '/{{limit}}',
     label: '無料プランの{{limit}}枚中{{stickerCount}}枚を使用中。Proを見る',
   },
   empty: {
@@ -25,7 +25,7 @@ export const library: typeof english = {
   },
   noResults: {
     title: '見つかりませんでした',
-    message: '言葉を減らすか、名前・お店・メモ・タグの一部で探してみてください。',
+    message: '別の言葉で探してみてください。',
     messageWithTag: 'このタグには一致するステッカーがありません。',
     showAll: 'すべて表示',
     searchAllTags: 'すべてから検索',
@@ -78,6 +78,8 @@ export const library: typeof english = {
   },
   boardPicker: {
     newBoard: '新しいボード',
+    stickerCount_one: '{{count}}枚',
+    stickerCount_other: '{{count}}枚',
     added_one: '「{{title}}」に貼りました',
     added_other: '「{{title}}」に{{count}}枚貼りました',
     open: '開く',
@@ -126,7 +128,7 @@ export const library: typeof english = {
     shareFailed: '共有できませんでした。もう一度お試しください。',
     delete: 'このステッカーを削除',
     saved: '保存済み',
-    unsaved: '変更はまだ保存されていません。',
+    unsaved: '変更は未保存です。',
     discard: {
       title: '保存せずに戻りますか？',
       message: '空き容量が足りないため、変更を保存できません。残すには空き容量を増やしてください。',

@@ -95,7 +95,24 @@ test('a content URI is rejected', async () => {
   await expect(archiver.listEntries('content://downloads/1')).rejects.toThrow('file: URI');
 });
 
+function mockEntries(paths: string[]) {
+  const entry = { size: 1, compressedSize: 1, isDirectory: false, isEncrypted: false };
+  listContents.mockResolvedValue(paths.map((path) => ({ ...entry, path })));
+}
+
+test('extractEntries passes no selection if every entry is named', async () => {
+  mockEntries(['manifest.json']);
+
+  await archiver.extractEntries(ARCHIVE_URI, ['manifest.json'], DIRECTORY_URI, buildOptions());
+
+  expect(unzip.mock.calls).toEqual([
+    ['/app/cache/output/My backup.zip', '/app/cache/staging', undefined],
+  ]);
+});
+
 test('extractEntries extracts only the named entries', async () => {
+  mockEntries(['manifest.json', 'stickers/a.png']);
+
   await archiver.extractEntries(ARCHIVE_URI, ['manifest.json'], DIRECTORY_URI, buildOptions());
 
   expect(unzip).toHaveBeenCalledWith('/app/cache/output/My backup.zip', '/app/cache/staging', [

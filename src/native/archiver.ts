@@ -34,8 +34,12 @@ export const archiver: Archiver = {
   async extractEntries(archiveUri, entryPaths, directoryUri, options) {
     // The library rejects an empty selection.
     if (entryPaths.length === 0) return;
+    // The library matches a selection in quadratic time, so one that covers every entry is omitted.
+    const selectedPaths = new Set(entryPaths);
+    const entries = await archiver.listEntries(archiveUri);
+    const selection = entries.every(({ path }) => selectedPaths.has(path)) ? undefined : entryPaths;
     await runOperation(
-      () => unzip(convertUriToPath(archiveUri), convertUriToPath(directoryUri), entryPaths),
+      () => unzip(convertUriToPath(archiveUri), convertUriToPath(directoryUri), selection),
       options,
     );
   },

@@ -5,7 +5,7 @@ import { getTouchMotion } from '../../../domain/touchMotion';
 import { alignViewport, projectToBoard, type Viewport } from '../../../domain/viewport';
 
 /** A finger, in stage points. */
-export interface Touch extends Point {
+interface Touch extends Point {
   id: number;
 }
 
@@ -15,7 +15,7 @@ export interface Brush {
   diameterPt: number;
 }
 
-export interface ViewportLimits {
+interface ViewportLimits {
   stageSize: Size;
   photoSize: Size;
   minZoom: number;

@@ -7,7 +7,7 @@ const MIN_SIZE_PT = 24;
 /** How far from an edge a drag may start and still move that edge. */
 const EDGE_TOLERANCE_PT = 22;
 
-export interface BoxLimits {
+interface BoxLimits {
   photoSize: Size;
   /** Points per photo pixel. */
   scale: number;

@@ -24,7 +24,7 @@ export interface DraftCutout {
 export type SegmentationFailure = 'noSubject' | 'timeout' | 'failed';
 
 /** A view that opens above the review and returns to it. */
-export type ReviewTool = { name: 'touchUp'; cutoutId: number } | { name: 'selectArea' | 'crop' };
+type ReviewTool = { name: 'touchUp'; cutoutId: number } | { name: 'selectArea' | 'crop' };
 
 /** The review of one photo. */
 export interface ReviewState {

@@ -44,11 +44,11 @@ const EDGE_SEARCHES: EdgeSearch[] = [
     scoreProfiles: scoreBorders,
   },
   {
-    spacing: 1.4,
+    spacing: 1,
     step: 0.4,
-    stepCount: 7,
-    jumpPenalty: 1,
-    smoothingCount: 6,
+    stepCount: 8,
+    jumpPenalty: 0.4,
+    smoothingCount: 2,
     scoreProfiles: scoreBorders,
   },
   {
@@ -56,7 +56,7 @@ const EDGE_SEARCHES: EdgeSearch[] = [
     step: 0.13,
     stepCount: 4,
     jumpPenalty: 0.5,
-    smoothingCount: 2,
+    smoothingCount: 1,
     scoreProfiles: scoreGradients,
   },
 ];

@@ -64,6 +64,8 @@ export function ProgressView({ photo }: { photo: Photo | null }) {
       <ReviewLayout
         title={t('capture.title')}
         background="canvas"
+        // At the foot, Skip would take the second tap of a double tap on the previous photo's button.
+        headerAction={batchPosition && <TextButton label={t('capture.skip')} onPress={skipPhoto} />}
         stage={
           <PhotoStage image={photo?.image ?? null} isFullWidth>
             {(scale, image) => (
@@ -77,11 +79,13 @@ export function ProgressView({ photo }: { photo: Photo | null }) {
             {status}
           </Text>
           <ProgressBar label={status} fraction={fraction} style={styles.bar} />
-          <TextButton
-            label={t(batchPosition ? 'capture.skip' : 'common.cancel')}
-            variant="compactButton"
-            onPress={batchPosition ? skipPhoto : returnToCamera}
-          />
+          {!batchPosition && (
+            <TextButton
+              label={t('common.cancel')}
+              variant="compactButton"
+              onPress={returnToCamera}
+            />
+          )}
         </View>
       </ReviewLayout>
     </ColorSchemeOverride>
@@ -90,6 +94,6 @@ export function ProgressView({ photo }: { photo: Photo | null }) {
 
 const styles = StyleSheet.create({
   // As high as the shutter bar, so that the photo stays where the viewfinder showed it.
-  status: { minHeight: 122, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.lg },
+  status: { minHeight: 122, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
   bar: { width: 160 },
 });

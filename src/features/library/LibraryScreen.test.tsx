@@ -24,8 +24,8 @@ async function selectStickers(...names: string[]): Promise<void> {
   for (const name of names) await pressControl('checkbox', name);
 }
 
-function waitForSnapshots(storage: Storage): Promise<void> {
-  return waitFor(async () =>
+async function waitForSnapshots(storage: Storage): Promise<void> {
+  await waitFor(async () =>
     expect((await listBoards(storage)).filter((board) => board.isSnapshotStale)).toEqual([]),
   );
 }

@@ -3,7 +3,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 const listeners = new Set<(appState: AppStateStatus) => void>();
 
-jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
   listeners.add(listener);
   return { remove: () => listeners.delete(listener) };
 });

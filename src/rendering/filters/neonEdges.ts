@@ -38,6 +38,8 @@ const float STEP = 0.32;
 const float LINE_HALF_WIDTH = 0.34;
 const float SIDE_DISTANCE = 0.75;
 const float2 CONTRAST_RANGE = float2(0.13, 0.2);
+const float MIN_ACCENT_CHROMA = 0.14;
+const float FALLBACK_WEIGHT = 0.00012;
 const float3 DEFAULT_GAS = float3(0.2, 0.85, 1.0);
 
 // Returns a colour's hue at full brightness, weighted by how clearly the colour has a hue.
@@ -68,7 +70,9 @@ half4 main(float2 position) {
   coverage *= smoothstep(CONTRAST_RANGE.x, CONTRAST_RANGE.y, contrast);
 
   float4 hue = getWeightedHue(sideA.rgb) + getWeightedHue(sideB.rgb);
-  hue += 0.0001 * getWeightedHue(accentColor) + 0.00000004 * float4(DEFAULT_GAS, 1);
+  // An edge between greys takes the accent's hue, so that a colour cast does not decide it.
+  float4 fallback = getWeightedHue(getChroma(accentColor) > MIN_ACCENT_CHROMA ? accentColor : DEFAULT_GAS);
+  hue += FALLBACK_WEIGHT * fallback / fallback.a;
   float3 gas = hue.rgb / getMaxChannel(hue.rgb);
   return premultiply(mix(gas, float3(1), 0.06), coverage);
 }

@@ -13,7 +13,8 @@ import { pressButton } from './renderApp';
 Object.assign(globalThis, { _setGestureStateSync: () => undefined });
 
 const STAGE_SIZE = { width: 300, height: 300 };
-export const STAGE_CENTER = { x: 150, y: 150 };
+/** Where the brush first shows the centre of a cutout, in stage points. */
+export const CUTOUT_CENTER = { x: 150, y: 136 };
 
 /** Returns a 300 px square PNG with up to three white discs of radius 36, in a column on black. */
 export function buildDiscPhoto(discCount: number): Uint8Array {

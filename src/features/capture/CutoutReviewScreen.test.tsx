@@ -11,7 +11,7 @@ import {
   pickPhotos,
   readAlphas,
   setPickedPhotos,
-  STAGE_CENTER,
+  CUTOUT_CENTER,
   takePhoto,
   waitForStickerDetail,
   waitForView,
@@ -91,7 +91,7 @@ describe('saving', () => {
 
   test('a failure keeps the review and its brush edits for another try', async () => {
     await reviewDiscs(1);
-    await drawStroke(STAGE_CENTER);
+    await drawStroke(CUTOUT_CENTER);
     services.files.isFull = true;
     await pressButton('Save sticker');
     await screen.findByText('Not enough storage');
@@ -147,7 +147,7 @@ describe('past the free limit', () => {
 describe('the brush', () => {
   test('undo removes a stroke', async () => {
     await reviewDiscs(1);
-    await drawStroke(STAGE_CENTER);
+    await drawStroke(CUTOUT_CENTER);
 
     await pressButton('Undo');
 
@@ -156,10 +156,10 @@ describe('the brush', () => {
 
   test('Restore brings back what was erased', async () => {
     await reviewDiscs(1);
-    await drawStroke(STAGE_CENTER);
+    await drawStroke(CUTOUT_CENTER);
 
     await pressControl('radio', 'Restore');
-    await drawStroke(STAGE_CENTER);
+    await drawStroke(CUTOUT_CENTER);
 
     expect(await readAlphas(services, await saveSticker(), [CENTER])).toEqual([255]);
   });
@@ -171,7 +171,7 @@ describe('the brush', () => {
       { id: 1, x: 250, y: 150 },
     ];
 
-    await fireBrushTouches('Down', [{ id: 0, ...STAGE_CENTER }]);
+    await fireBrushTouches('Down', [{ id: 0, ...CUTOUT_CENTER }]);
     await fireBrushTouches('Down', [{ id: 1, x: 200, y: 150 }]);
     await fireBrushTouches('Move', endTouches);
     await fireBrushTouches('Up', [endTouches[1]]);
@@ -214,7 +214,7 @@ describe('leaving', () => {
 
   test('Android back asks before discarding brush edits', async () => {
     await reviewDiscs(1);
-    await drawStroke(STAGE_CENTER);
+    await drawStroke(CUTOUT_CENTER);
 
     await pressAndroidBack();
 

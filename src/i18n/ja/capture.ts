@@ -78,7 +78,7 @@ export const capture: typeof english = {
   },
   failure: {
     noSubject: {
-      title: 'ステッカーが見つかりません。無地の背景でお試しください',
+      title: '見つかりませんでした\n無地の背景でお試しを',
       message: '無地の紙の上がおすすめです。\n手動で切り取ることもできます。',
     },
     timeout: {
@@ -105,7 +105,7 @@ export const capture: typeof english = {
   discard: {
     cutoutsTitle_one: '切り抜きを破棄しますか？',
     cutoutsTitle_other: '{{count}}枚を破棄しますか？',
-    cutoutsMessage: '保存していない切り抜きと修正は失われます。',
+    cutoutsMessage: '未保存の切り抜きと修正は\n失われます。',
     photosTitle: 'ここでやめますか？',
     photosMessage_one: 'この写真と残り{{count}}枚は追加されません。保存済みのものは残ります。',
     photosMessage_other: 'この写真と残り{{count}}枚は追加されません。保存済みのものは残ります。',
@@ -115,7 +115,7 @@ export const capture: typeof english = {
   batch: {
     title_one: '{{count}}枚を保存しました',
     title_other: '{{count}}枚を保存しました',
-    message: '一緒に手に入れたなら、まとめて入力できます。',
+    message: '一緒に手に入れたなら、\nまとめて入力できます。',
     discardTitle: '入力を破棄しますか？',
     discardMessage: 'ステッカーはライブラリに残ります。',
   },

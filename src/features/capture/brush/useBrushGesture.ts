@@ -18,6 +18,8 @@ import {
 } from './brushGesture';
 
 const FIT_MARGIN_RATIO = 0.11;
+/** The height at the foot of the stage that the floating toolbar covers. */
+const TOOLBAR_CLEARANCE_PT = 60;
 const MAX_ZOOM_RATIO = 8;
 
 export interface BrushOptions {
@@ -34,7 +36,8 @@ export interface BrushOptions {
 function getFraming(image: SkImage, subjectBounds: Rect, stageSize: Size) {
   const stage = { x: 0, y: 0, ...stageSize };
   const margin = FIT_MARGIN_RATIO * Math.min(stage.width, stage.height);
-  const viewport = fitViewport(subjectBounds, padRect(stage, -margin));
+  const height = stage.height - margin - Math.max(margin, TOOLBAR_CLEARANCE_PT);
+  const viewport = fitViewport(subjectBounds, { ...padRect(stage, -margin), height });
   const photoSize = getImageFrame(image);
   const minZoom = Math.min(viewport.zoom, fitViewport(photoSize, stage).zoom);
   const maxZoom = viewport.zoom * MAX_ZOOM_RATIO;

@@ -11,6 +11,7 @@ captureScreens('widget', { seed: SAMPLE_COLLECTION }, async ({ app, page, t, cap
   await app.pressButton(matchStart(t('widget.title')));
   await capture('widget-unset');
   await page.getByRole('radio', { name: /^Japan, spring/ }).click();
+  await page.getByRole('radio', { checked: true }).waitFor();
   await capture('widget-setup');
   await app.pressButton(t('common.back'));
   await capture('settings');

@@ -12,6 +12,9 @@ const STORE_TIMEOUT_MS = 10_000;
 /** Restoring can wait for the user to sign in to the store. */
 const RESTORE_TIMEOUT_MS = 60_000;
 
+/** These calls can outlive their screen, and the cache polls a pending mutation every `gcTime`. */
+const LONG_MUTATION_OPTIONS = { gcTime: Infinity };
+
 function fetchProduct(billing: Billing) {
   return withTimeout(() => billing.fetchProduct(), STORE_TIMEOUT_MS);
 }
@@ -65,6 +68,7 @@ export function usePurchaseSubscription() {
   const { billing, adsAndAnalytics } = useServices();
   const { mutateAsync: savePurchase } = useSavePurchase();
   return useMutation({
+    ...LONG_MUTATION_OPTIONS,
     mutationFn: async () => {
       // The payment sheet can stay open for any time, so only this check has a timeout.
       await fetchProduct(billing);
@@ -92,5 +96,8 @@ export function useRestorePurchases() {
     return subscription.isPro;
   }
 
-  return useMutation({ mutationFn: () => withTimeout(restorePurchases, RESTORE_TIMEOUT_MS) });
+  return useMutation({
+    ...LONG_MUTATION_OPTIONS,
+    mutationFn: () => withTimeout(restorePurchases, RESTORE_TIMEOUT_MS),
+  });
 }

@@ -33,6 +33,9 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const [wasProOnOpen] = useState(isPro);
   const isAlreadyPro = isPro && wasProOnOpen;
   const hasUpgraded = isPro && !wasProOnOpen;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentClipped = Math.round(contentHeight) > Math.round(viewportHeight);
   const closePaywall = () => navigation.goBack();
 
   useEffect(() => adsAndAnalytics.trackEvent('paywall_opened'), [adsAndAnalytics]);
@@ -44,7 +47,12 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     <View style={[styles.screen, { paddingTop: top }]}>
       {isFocused && <StatusBar style="light" />}
       <GridLines />
-      <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={styles.scrollContent}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+      >
         <View style={styles.hero}>
           <Image source={stickers} alt="" contentFit="contain" style={styles.heroImage} />
         </View>
@@ -53,7 +61,13 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           <BenefitList />
         </View>
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: bottom - spacing.sm }]}>
+      <View
+        style={[
+          styles.footer,
+          isContentClipped && styles.footerEdge,
+          { paddingBottom: bottom - spacing.sm },
+        ]}
+      >
         {isAlreadyPro ? <SubscribedFooter onDone={closePaywall} /> : <PurchaseFooter />}
       </View>
       <View style={[styles.closeButton, { top: top + spacing.sm }]}>
@@ -82,5 +96,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.sm,
     backgroundColor: colors.background,
   },
+  footerEdge: { boxShadow: `0 -1px 0 ${colors.border}` },
   closeButton: { position: 'absolute', right: spacing.lg },
 }));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isPast } from 'date-fns/isPast';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import daisy from '../../../assets/illustrations/daisy-peeled.png';
 import proSeal from '../../../assets/illustrations/pro-seal.png';
@@ -19,6 +19,8 @@ import { Touchable } from '../../ui/Touchable';
 import { createThemedStyles } from '../../ui/useTheme';
 
 const SEAL_SIZE = 116;
+/** In a narrower window the daisy would overlap the button. */
+const MIN_DAISY_WINDOW_WIDTH = 360;
 
 function useCardTexts() {
   const { t } = useTranslation();
@@ -44,6 +46,7 @@ export function ProCard() {
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
   const { title, status, action } = useCardTexts();
+  const hasDaisy = useWindowDimensions().width >= MIN_DAISY_WINDOW_WIDTH;
   return (
     <Touchable
       label={[title, status, action].join(', ')}
@@ -63,7 +66,7 @@ export function ProCard() {
           </Text>
         </View>
       </View>
-      <Image source={daisy} alt="" style={styles.daisy} />
+      {hasDaisy && <Image source={daisy} alt="" style={styles.daisy} />}
       <Image source={proSeal} alt="" style={styles.seal} />
     </Touchable>
   );

@@ -16,7 +16,7 @@ export const settings: typeof english = {
   noBackup: 'バックアップはまだありません',
   storageUsed: '使用容量',
   analytics: '匿名の利用状況を共有',
-  analyticsNote: 'ステッカーやボードは送りません',
+  analyticsNote: 'コレクションは送りません',
   adPrivacy: '広告のプライバシー設定',
   version: 'バージョン {{version}}',
   subscription: 'サブスクリプション',

@@ -11,12 +11,12 @@ export const widget: typeof english = {
   instructions: 'ホーム画面に追加するには',
   steps: {
     ios: {
-      hold: 'ホーム画面の空いている場所を長押し',
+      hold: '何もない場所を長押し',
       open: '「編集」から「ウィジェットを追加」をタップ',
       add: '「Sticker Board」を選択',
     },
     android: {
-      hold: 'ホーム画面の空いている場所を長押し',
+      hold: '何もない場所を長押し',
       open: '「ウィジェット」をタップ',
       add: '「Sticker Board」を好きな場所へドラッグ',
     },

@@ -4,14 +4,13 @@ import type { SkImage } from 'react-native-skia';
 import { getComponentBounds } from './components';
 import { getSignedArea, type Contour } from './contour';
 import { findStickerComponents, splitIntoTiles } from './firstPass';
-import { joinLogitMaps, type LogitMap } from './logitMap';
+import { joinLogitMaps, traceContours, type LogitMap } from './logitMap';
 import type { LogitSource } from './logitSources';
 import { readPixelRegion, type PixelRegion } from './pixels';
 import { clipToPixels, getPointBounds, getRectArea, padRect, type Rect } from './rect';
 import { refineContour } from './refineContour';
 import { combinePasses, excludeNeighbors } from './secondPass';
 import type { Subject } from './subject';
-import { traceContours } from './traceContours';
 
 /** Reports `progress`, yields to the event loop and rejects if the segmentation has been stopped. */
 export type FinishStep = (progress: number) => Promise<void>;

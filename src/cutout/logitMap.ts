@@ -1,3 +1,5 @@
+import { traceLevelContours } from '../domain/levelContours';
+import type { Contour } from './contour';
 import { clamp, range } from 'es-toolkit';
 
 import { getRectArea, type Rect } from './rect';
@@ -89,4 +91,9 @@ export function joinLogitMaps(tiles: LogitMap[], region: Rect): LogitMap {
     }
   });
   return { region, columnCount, rowCount, logits };
+}
+
+/** Returns the boundaries of the subjects in `map`, with sub-pixel positions in photo pixels. */
+export function traceContours(map: LogitMap): Contour[] {
+  return traceLevelContours({ ...map, values: map.logits }, 0);
 }

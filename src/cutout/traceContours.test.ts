@@ -5,7 +5,7 @@ import { buildLogitMap } from '../../test/cutoutHelpers';
 import { findComponents } from './components';
 import { getSignedArea, getWindingNumber } from './contour';
 import { getPointBounds } from './rect';
-import { traceContours } from './traceContours';
+import { traceContours } from './logitMap';
 
 const maps = fc
   .array(fc.stringMatching(/^[#.]{7}$/), { minLength: 1, maxLength: 7 })

@@ -70,7 +70,7 @@ function Tab({ name, isSelected, onPress }: TabProps) {
       style={styles.tab}
     >
       <TabIcon size={24} weight={isSelected ? selectedWeight : 'regular'} color={colors[color]} />
-      <Text variant="tab" color={color} numberOfLines={1}>
+      <Text variant="tab" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -79,4 +79,6 @@ function Tab({ name, isSelected, onPress }: TabProps) {
 
 const styles = StyleSheet.create({
   tab: { flex: 1, height: TAB_BAR_HEIGHT, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // Five Japanese characters are slightly wider than a tab on the narrowest phone.
+  label: { maxWidth: '120%' },
 });

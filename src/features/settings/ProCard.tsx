@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   action: {
     alignSelf: 'flex-start',
     marginTop: spacing.lg,
-    marginRight: SEAL_SIZE,
+    marginRight: SEAL_SIZE - spacing.xxl,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.md,
     borderRadius: radii.toolbar,

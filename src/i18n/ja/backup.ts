@@ -2,21 +2,21 @@ import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
   title: 'バックアップと復元',
-  backUp: 'バックアップ',
-  restore: '復元',
+  backUp: '保存する',
+  restore: '復元する',
   boardCount_one: 'ボード{{count}}枚',
   boardCount_other: 'ボード{{count}}枚',
   copyTitle: '{{title}}（復元）',
   cancelled: 'キャンセルしました。変更はありません。',
   overview: {
     title: 'まるごと保存',
-    message: 'ステッカーとボードを1つのファイルにまとめます。機種変更にも使えます。',
+    message: 'ステッカーとボードを1つのファイルに。機種変更にも使えます。',
     emptyTitle: 'コレクションを移す',
     emptyMessage: '前の端末でバックアップし、そのファイルをこの端末で復元してください。',
     lastBackup: '前回の保存',
     never: 'まだありません',
     restoreTitle: '復元しても何も消えません',
-    restoreNote: '足りないものを追加し、新しい編集を残します。',
+    restoreNote: '不足分を追加し、新しい編集を残します',
   },
   progress: {
     backup: 'バックアップ中',
@@ -26,7 +26,7 @@ export const backup: typeof english = {
   },
   saved: {
     title: '保存しました',
-    message: 'ファイルはクラウドやパソコンなど、この端末以外の場所に保管してください。',
+    message: 'クラウドやパソコンなど、この端末以外に保管してください。',
     fileSize: 'ファイルサイズ',
   },
   notSaved: {
@@ -44,7 +44,7 @@ export const backup: typeof english = {
     copiedBoardCount: 'コピーとして追加したボード',
   },
   failure: {
-    chooseAnother: '別のファイルを選ぶ',
+    chooseAnother: '選び直す',
     unchanged: 'コレクションに変更はありません。',
     unreadableArchive: {
       title: 'ファイルを開けません',
@@ -61,7 +61,7 @@ export const backup: typeof english = {
     },
     damaged: {
       title: 'ファイルが壊れています',
-      message: '一部が欠けているか、書き換えられています。別のコピーをお試しください。',
+      message: '内容が欠けているか変更されています。別のコピーをお試しください。',
     },
     missingImage: {
       title: '画像が見つかりません',

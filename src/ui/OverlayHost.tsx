@@ -23,7 +23,8 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   return (
     <ModalCountSetter value={setModalCount}>
       <PortalProvider>
-        <View aria-hidden={modalCount > 0} style={{ flex: 1 }}>
+        {/* If it were collapsable, each change of `aria-hidden` would reparent the native views. */}
+        <View collapsable={false} aria-hidden={modalCount > 0} style={{ flex: 1 }}>
           {children}
         </View>
       </PortalProvider>

@@ -15,6 +15,8 @@ import { createThemedStyles } from './useTheme';
 
 const TRANSITION = { duration: 240, easing: Easing.out(Easing.cubic) };
 const HANDLE_HEIGHT = 16;
+/** Only a vertical drag past this range moves the sheet. Any other would cancel a slider's drag. */
+const PAN_SLOP_RANGE: [number, number] = [-10, 10];
 
 interface SheetProps {
   isOpen: boolean;
@@ -117,6 +119,8 @@ function SheetLayer(latestProps: SheetProps) {
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
+        activeOffsetY={PAN_SLOP_RANGE}
+        failOffsetX={PAN_SLOP_RANGE}
         enableDynamicSizing={height === undefined}
         snapPoints={height === undefined ? undefined : [height]}
         maxDynamicContentSize={maxHeight}

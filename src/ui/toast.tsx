@@ -30,7 +30,15 @@ export function hideToast(): void {
 /** Shows toasts just above the tab bar, or above a screen's bottom buttons. */
 export function ToastHost() {
   const offset = useTabBarClearance() - spacing.md;
-  return <Toaster position="bottom-center" duration={TOAST_DURATION_MS} offset={offset} />;
+  return (
+    <Toaster
+      position="bottom-center"
+      duration={TOAST_DURATION_MS}
+      offset={offset}
+      // That overlay is modal to VoiceOver, which could then reach nothing but the toast.
+      fullWindowOverlay={false}
+    />
+  );
 }
 
 export function Toast({ message, icon: ToastIcon, action }: ToastContent) {

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { AppState } from 'react-native';
 
@@ -44,6 +44,14 @@ test('a board that no longer exists says so', async () => {
   await pressButton('Spring');
 
   expect(await screen.findByText('This board is gone')).toBeOnTheScreen();
+});
+
+test("VoiceOver's double tap selects a sticker", async () => {
+  await renderEditor();
+
+  await fireEvent(getPlacementElement('Daisy'), 'accessibilityTap');
+
+  expect(getPlacementElement('Daisy')).toBeSelected();
 });
 
 describe('Add sticker', () => {

@@ -43,7 +43,7 @@ export const BoardView = memo(function BoardView(props: BoardViewProps) {
       testID="board"
       aria-busy={!isSceneComplete}
       aria-hidden={!isInteractive}
-      style={styles.board}
+      style={[styles.board, !isInteractive && styles.inert]}
     >
       <BoardCanvas values={values} selection={selection} boardSize={boardSize} />
       <GestureDetector gesture={gesture}>
@@ -58,5 +58,7 @@ export const BoardView = memo(function BoardView(props: BoardViewProps) {
 
 const styles = StyleSheet.create({
   board: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  // On Android, a gesture also receives touches through a transparent view that covers it.
+  inert: { pointerEvents: 'none' },
   touchArea: { flex: 1 },
 });

@@ -91,6 +91,8 @@ const PlacementElement = memo(function PlacementElement(props: PlacementElementP
       onAccessibilityAction={(event) =>
         performAction(store, placement, event.nativeEvent.actionName)
       }
+      // VoiceOver's double tap does not send the `activate` action.
+      onAccessibilityTap={() => performAction(store, placement, 'activate')}
       style={{
         position: 'absolute',
         left: centerX - width / 2,

@@ -9,7 +9,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { clampNumber } from '../../../domain/clampNumber';
 import { MAX_ZOOM, MIN_ZOOM, type Viewport } from '../../../domain/viewport';
 import { Text } from '../../../ui/Text';
-import { spacing } from '../../../ui/theme';
+import { radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useTheme } from '../../../ui/useTheme';
 
@@ -57,6 +57,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
+    // On Android this creates a background drawable, without which touches also reach the board.
+    borderRadius: radii.capsule,
   },
   label: { fontVariant: ['tabular-nums'] },
 });

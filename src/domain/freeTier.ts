@@ -36,10 +36,6 @@ export function isFreeOutlineColor(outlineColor: OutlineColor | null): boolean {
   return outlineColor === null || FREE_OUTLINE_COLORS.includes(outlineColor);
 }
 
-export function isFreeOutlineWidth(outlineWidth: number): boolean {
-  return outlineWidth === 0 || FREE_OUTLINE_WIDTHS.some((preset) => preset === outlineWidth);
-}
-
 export function isFreePattern(patternId: PatternId): boolean {
   return FREE_PATTERN_IDS.includes(patternId);
 }

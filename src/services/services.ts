@@ -10,7 +10,7 @@ import type { PhotoLibrary, PhotoNormalizer, PhotoPicker } from './photos';
 import type { PlatformSegmenter, SegmentationModel } from './segmentation';
 import type { Widget } from './widget';
 
-export interface AppInfo {
+interface AppInfo {
   version: string;
   privacyPolicyUrl: string | null;
   termsUrl: string | null;

@@ -23,7 +23,7 @@ export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
-export function hideToast(): void {
+function hideToast(): void {
   toast.dismiss(TOAST_ID);
 }
 

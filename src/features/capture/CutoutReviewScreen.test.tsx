@@ -365,7 +365,7 @@ describe('failures', () => {
   test('without a subject, a manual oval crop continues to the brush and saves', async () => {
     await renderCapture();
     await takePhoto(services, buildDiscPhoto(0));
-    await screen.findByText('Couldn’t find a sticker — try a plainer background');
+    await screen.findByText("Couldn't find a sticker — try a plainer background");
 
     await pressButton('Crop by hand');
     await pressControl('radio', 'Oval');

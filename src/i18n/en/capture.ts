@@ -76,7 +76,7 @@ export const capture = {
   },
   failure: {
     noSubject: {
-      title: 'Couldn’t find a sticker — try a plainer background',
+      title: "Couldn't find a sticker — try a plainer background",
       message: 'A sheet of plain paper works well.\nOr crop this photo yourself.',
     },
     timeout: {

@@ -12,7 +12,8 @@ import {
 
 import type { Size } from '../domain/placementGeometry';
 import { runInDisposalScope, type TrackObject } from './disposalScope';
-import { createSurface, drawScaledImage, readSurfaceImage, type PixelSize } from './skiaImage';
+import type { RenderBackend } from './renderTarget';
+import { drawScaledImage, renderImage, renderSnapshot, type PixelSize } from './skiaImage';
 
 /**
  * Stickers are drawn in sticker units: the origin is the centre of the stored image and its long
@@ -61,40 +62,31 @@ export function measureGrid({ frame, padding, edgePx }: LayerGrid): PixelSize & 
   return { widthPx, heightPx, bounds: { x: -width / 2, y: -height / 2, width, height } };
 }
 
-function drawOnGrid(
-  grid: LayerGrid,
-  draw: DrawLayerContent,
-  backend: 'gpu' | 'cpu',
-  track: TrackObject,
-) {
+/** Returns the grid's size and bounds, and a function that runs `draw` in sticker units. */
+function prepareGrid(grid: LayerGrid, draw: DrawLayerContent) {
   const { bounds, ...size } = measureGrid(grid);
-  const surface = track(createSurface(size, backend));
-  const canvas = surface.getCanvas();
-  canvas.scale(size.widthPx / bounds.width, size.heightPx / bounds.height);
-  canvas.translate(-bounds.x, -bounds.y);
-  draw(canvas, track);
-  return { surface, bounds };
+  const drawPixels: DrawLayerContent = (canvas, track) => {
+    canvas.scale(size.widthPx / bounds.width, size.heightPx / bounds.height);
+    canvas.translate(-bounds.x, -bounds.y);
+    draw(canvas, track);
+  };
+  return { size, bounds, drawPixels };
 }
 
 /** Returns what `draw` paints in sticker units. The caller disposes the image. */
 export function renderLayer(
   grid: LayerGrid,
   draw: DrawLayerContent,
-  backend: 'gpu' | 'cpu' = 'gpu',
+  backend: RenderBackend = 'gpu',
 ): Layer {
-  return runInDisposalScope((track) => {
-    const { surface, bounds } = drawOnGrid(grid, draw, backend, track);
-    return { image: readSurfaceImage(surface), bounds };
-  });
+  const { size, bounds, drawPixels } = prepareGrid(grid, draw);
+  return { image: renderImage(size, drawPixels, backend), bounds };
 }
 
 /** Renders the input of a later pass. The image stays on the GPU and is disposed by `track`. */
 export function renderPass(grid: LayerGrid, track: TrackObject, draw: DrawLayerContent): Layer {
-  return runInDisposalScope((trackInPass) => {
-    const { surface, bounds } = drawOnGrid(grid, draw, 'gpu', trackInPass);
-    surface.flush();
-    return { image: track(surface.makeImageSnapshot()), bounds };
-  });
+  const { size, bounds, drawPixels } = prepareGrid(grid, draw);
+  return { image: track(renderSnapshot(size, drawPixels)), bounds };
 }
 
 export function drawLayer(canvas: SkCanvas, { image, bounds }: Layer): void {

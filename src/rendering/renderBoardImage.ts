@@ -1,5 +1,4 @@
 import { AbortError } from 'es-toolkit';
-import type { SkSurface } from 'react-native-skia';
 
 import type { BoardAspect, BoardContent } from '../domain/board';
 import type { FileStore } from '../services/fileStore';
@@ -8,10 +7,11 @@ import { runInDisposalScope } from './disposalScope';
 import { drawBoard, type BoardDrawing } from './drawBoard';
 import { drawExportLogo } from './exportLogo';
 import { yieldToEventLoop, type RenderGate } from './renderGate';
+import { createRenderTarget, type RenderTarget } from './renderTarget';
 import { createBackgroundJob, SceneImages } from './sceneImages';
 import { createStickerJob } from './scenePlan';
 import { getRenderOptions } from './sizeClass';
-import { createSurface, encodePng, readSurfaceImage, type PixelSize } from './skiaImage';
+import { encodePng, readTargetImage, type PixelSize } from './skiaImage';
 import type { StickerFiles } from './stickerSource';
 
 export const EXPORT_EDGE_PX = 2048;
@@ -45,21 +45,19 @@ async function waitForNextStep({ gate, signal }: BoardImageRequest): Promise<voi
   if (signal?.aborted) throw new AbortError();
 }
 
-async function drawContent(surface: SkSurface, images: SceneImages, request: BoardImageRequest) {
+async function drawContent(target: RenderTarget, images: SceneImages, request: BoardImageRequest) {
   const { background, placements } = request.content;
-  const size = { width: surface.width(), height: surface.height() };
+  const pixelSize = getBoardPixelSize(request.aspect, request.longEdgePx);
+  const size = { width: pixelSize.widthPx, height: pixelSize.heightPx };
   // A snapshot may read thumbnails. An export always reads the full-size files.
   const isSnapshot = request.longEdgePx <= SNAPSHOT_EDGE_PX;
   const drawAndFlush = (drawing: Omit<BoardDrawing, 'size'>) => {
-    drawBoard(surface.getCanvas(), { size, ...drawing });
-    // Pending GPU commands keep their images alive.
-    surface.flush();
+    drawBoard(target.canvas, { size, ...drawing });
+    target.flush();
   };
 
   await waitForNextStep(request);
-  const image = await images.loadBackground(
-    createBackgroundJob(background, { widthPx: size.width, heightPx: size.height }),
-  );
+  const image = await images.loadBackground(createBackgroundJob(background, pixelSize));
   drawAndFlush({ background: { color: background.color, image }, items: [] });
 
   for (const [index, placement] of placements.entries()) {
@@ -87,16 +85,16 @@ export async function renderBoardImage(
 ): Promise<BoardImage> {
   const size = getBoardPixelSize(request.aspect, request.longEdgePx);
   const images = new SceneImages(files);
-  const surface = createSurface(size);
+  const target = createRenderTarget(size.widthPx, size.heightPx);
   try {
-    await drawContent(surface, images, request);
-    if (request.hasLogo) await drawExportLogo(surface.getCanvas(), files, request.aspect, size);
+    await drawContent(target, images, request);
+    if (request.hasLogo) await drawExportLogo(target.canvas, files, request.aspect, size);
     await waitForNextStep(request);
-    const pngBytes = runInDisposalScope((track) => encodePng(track(readSurfaceImage(surface))));
+    const pngBytes = runInDisposalScope((track) => encodePng(track(readTargetImage(target))));
     request.onProgress?.(1);
     return { pngBytes, ...size };
   } finally {
     images.disposeAll();
-    surface.dispose();
+    target.dispose();
   }
 }

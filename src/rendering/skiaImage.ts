@@ -9,21 +9,20 @@ import {
   type SkImage,
   type SkPaint,
   type SkRect,
-  type SkSurface,
 } from 'react-native-skia';
 
 import { runInDisposalScope, type TrackObject } from './disposalScope';
+import { recordPicture } from './recordPicture';
+import { createRenderTarget, type RenderBackend, type RenderTarget } from './renderTarget';
 
-// Every function here that returns an image returns decoded pixels in CPU memory, which any
-// thread can draw. The caller disposes it.
+// Except for `renderSnapshot`, every function here that returns an image returns decoded pixels in
+// CPU memory, which any thread can draw. The caller disposes it.
 
 export interface PixelSize {
   widthPx: number;
   heightPx: number;
 }
 
-/** Skia aborts the process on iOS for a surface larger than the GPU's texture limit. */
-const MAX_SURFACE_EDGE_PX = 4096;
 const BYTES_PER_PIXEL = 4;
 
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
@@ -93,43 +92,32 @@ export function decodeImage(bytes: Uint8Array): SkImage {
   });
 }
 
-/** Creates a transparent surface. Where no GPU exists, as in Node, `gpu` draws on the CPU. */
-export function createSurface(
-  { widthPx, heightPx }: PixelSize,
-  backend: 'gpu' | 'cpu' = 'gpu',
-): SkSurface {
-  const isValidEdge = (edgePx: number) =>
-    Number.isInteger(edgePx) && edgePx >= 1 && edgePx <= MAX_SURFACE_EDGE_PX;
-  if (!isValidEdge(widthPx) || !isValidEdge(heightPx)) {
-    throw new RangeError(
-      `widthPx and heightPx must be integers from 1 to ${MAX_SURFACE_EDGE_PX}, got ${widthPx} × ${heightPx}`,
-    );
-  }
-  const surface =
-    backend === 'gpu'
-      ? Skia.Surface.MakeOffscreen(widthPx, heightPx)
-      : Skia.Surface.Make(widthPx, heightPx);
-  if (surface === null) throw new Error(`Cannot allocate a ${widthPx} × ${heightPx} surface`);
-  surface.getCanvas().clear(Skia.Color('transparent'));
-  return surface;
+export function readTargetImage(target: RenderTarget): SkImage {
+  return runInDisposalScope((track) => copyToCpuMemory(track(target.makeSnapshot())));
 }
 
-export function readSurfaceImage(surface: SkSurface): SkImage {
-  surface.flush();
-  return runInDisposalScope((track) => copyToCpuMemory(track(surface.makeImageSnapshot())));
+/** Like `renderImage`, but an image from the `gpu` backend stays on this thread's GPU context. */
+export function renderSnapshot(
+  { widthPx, heightPx }: PixelSize,
+  draw: (canvas: SkCanvas, track: TrackObject) => void,
+  backend: RenderBackend = 'gpu',
+): SkImage {
+  return runInDisposalScope((track) => {
+    // Passes that `draw` renders end before the target is created, so they all share one surface.
+    const picture = track(recordPicture(draw));
+    const target = track(createRenderTarget(widthPx, heightPx, backend));
+    target.canvas.drawPicture(picture);
+    return target.makeSnapshot();
+  });
 }
 
 /** Returns what `draw` paints on a transparent canvas. Objects passed to `track` are disposed. */
 export function renderImage(
   size: PixelSize,
   draw: (canvas: SkCanvas, track: TrackObject) => void,
-  backend: 'gpu' | 'cpu' = 'gpu',
+  backend: RenderBackend = 'gpu',
 ): SkImage {
-  return runInDisposalScope((track) => {
-    const surface = track(createSurface(size, backend));
-    draw(surface.getCanvas(), track);
-    return readSurfaceImage(surface);
-  });
+  return runInDisposalScope((track) => copyToCpuMemory(track(renderSnapshot(size, draw, backend))));
 }
 
 /** Draws all of `image` into `destination` with trilinear sampling, which does not alias. */

@@ -22,7 +22,11 @@ export class RenderGate {
   }
 }
 
-/** Lets input events and React run between two rendering steps. */
-export function yieldToEventLoop(): Promise<void> {
-  return delay(0);
+/** Held while the app is not in the foreground, where iOS discards GPU work without an error. */
+export const foregroundGate = new RenderGate();
+
+/** Lets input events and React run before the next rendering step, and waits for the foreground. */
+export async function yieldToEventLoop(): Promise<void> {
+  await delay(0);
+  await foregroundGate.waitUntilOpen();
 }

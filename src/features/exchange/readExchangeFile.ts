@@ -68,6 +68,7 @@ async function readPackage(
   for (const { pngBytes, details } of entries) {
     await files.writeFile(imageUri, pngBytes).catch(throwWriteError);
     const importSha256 = await files.computeSha256(imageUri);
+    await yieldToEventLoop();
     stickers.push({ cutout: convertToCutout(pngBytes), details, importSha256 });
   }
   return { status: 'read', stickers };

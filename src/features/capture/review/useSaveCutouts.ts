@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { delay } from 'es-toolkit';
 import { useState, type Dispatch } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { encodeSubject } from '../../../cutout/encodeCutout';
 import type { Photo } from '../../../cutout/loadPhoto';
 import type { RootNavigation } from '../../../navigation/routes';
 import { useCreateStickers } from '../../../queries/useStickerMutations';
+import { yieldToEventLoop } from '../../../rendering/renderGate';
 import { StorageWriteError } from '../../../storage/errors';
 import { useErrorToast } from '../../../ui/useErrorToast';
 import { useExclusiveAction } from '../../../ui/useExclusiveAction';
@@ -18,7 +18,7 @@ async function encodeDrafts(photo: Photo, drafts: DraftCutout[]) {
   const encodedDrafts = [];
   for (const { id, subject, strokes } of drafts) {
     // Encoding is synchronous, so the busy state renders between cutouts.
-    await delay(0);
+    await yieldToEventLoop();
     const result = encodeSubject(photo.image, subject, strokes.present);
     if (result.status === 'encoded') encodedDrafts.push({ id, cutout: result.cutout });
   }

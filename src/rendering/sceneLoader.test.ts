@@ -153,6 +153,17 @@ test('never disposes an image of the current scene, even above the limit', async
   expect([centerColors.length, uniq(centerColors)]).toEqual([4, ['0,0,255,255']]);
 });
 
+test('a replaced background stays drawable during the following scenes', async () => {
+  const { loader, buildRequest } = await setUpLoader();
+  const { background } = await loadScene(loader, buildRequest([{}], DEFAULT_BACKGROUND));
+  const nextBackground = { ...DEFAULT_BACKGROUND, color: WHITE };
+
+  await loadScene(loader, buildRequest([{}], nextBackground));
+  await loadScene(loader, buildRequest([buildOutlined(4)], nextBackground));
+
+  expect(background.image?.width()).toBe(384);
+});
+
 test('uses the thumbnail if the full-size file is missing', async () => {
   const { loader, buildRequest, files, sticker } = await setUpLoader({ edgePx: 512 });
   await files.deleteFile(files.getDocumentUri(sticker.imagePath));

@@ -34,6 +34,8 @@ interface SceneLoaderOptions {
 }
 
 const DEFAULT_MAX_STICKER_BYTES = 160 * 2 ** 20;
+/** Two of the largest size. A busy UI thread can draw a replaced one several scenes later. */
+const MAX_BACKGROUND_BYTES = 32 * 2 ** 20;
 /** The rest of the limit holds shadows and recently replaced images, which undo needs again. */
 const SCENE_SHARE_OF_BYTES = 0.75;
 /** How long jobs run before the scene is published and the event loop gets a turn. */
@@ -230,7 +232,7 @@ export class SceneLoader {
     const backgroundKey = this.plan?.backgroundJob.key ?? '';
     const backgrounds = scenes.map(({ background }) => background.image);
     this.images.backgrounds.evict(
-      0,
+      MAX_BACKGROUND_BYTES,
       new Set([...backgrounds, this.images.backgrounds.get(backgroundKey)]),
     );
   }

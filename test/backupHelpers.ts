@@ -60,8 +60,7 @@ export function restoreBackupBytes(
   { uri = PICKED_BACKUP_URI, task = buildTask() } = {},
 ) {
   services.files.contentByUri.set(uri, bytes);
-  const getCopyTitle = (title: string) => `${title} (restored)`;
-  return restoreBackup(storage, services.archiver, { ...task, uri, getCopyTitle });
+  return restoreBackup(storage, services.archiver, { ...task, uri, copySuffix: ' (restored)' });
 }
 
 export function editEntries(bytes: Uint8Array, edit: (entries: ZipEntries) => unknown): Uint8Array {

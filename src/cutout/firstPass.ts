@@ -4,8 +4,8 @@ import { findComponents, type Component } from './components';
 import { getCellArea, type LogitMap } from './logitMap';
 import type { Rect } from './rect';
 
-/** A longer photo is divided into tiles, because squashing it would distort its stickers. */
-const MAX_SQUASHED_ASPECT_RATIO = 2.4;
+/** A longer photo is divided into tiles, because resizing it to a square would distort its stickers. */
+const MAX_TILE_ASPECT_RATIO = 2.4;
 const TILE_ASPECT_RATIO = 1.5;
 const MAX_TILE_COUNT = 8;
 /** Each sticker costs a second pass, and all of them must end before the timeout. */
@@ -15,7 +15,7 @@ const MAX_STICKER_COUNT = 30;
 export function splitIntoTiles(region: Rect): Rect[] {
   const { x, y, width, height } = region;
   const aspectRatio = Math.max(width / height, height / width);
-  if (aspectRatio <= MAX_SQUASHED_ASPECT_RATIO) return [region];
+  if (aspectRatio <= MAX_TILE_ASPECT_RATIO) return [region];
   const tileCount = Math.min(MAX_TILE_COUNT, Math.ceil(aspectRatio / TILE_ASPECT_RATIO));
   return range(tileCount).map((index) =>
     width > height

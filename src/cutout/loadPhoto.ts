@@ -4,7 +4,7 @@ import type { SkImage } from 'react-native-skia';
 import { decodeImage } from '../rendering/skiaImage';
 import { MAX_PHOTO_EDGE_PX } from '../services/photos';
 import type { Services } from '../services/services';
-import { getImageFrame, readSquashedRegion } from './pixels';
+import { getImageFrame, readResizedRegion } from './pixels';
 import { isTruncatedImage } from './truncatedImage';
 
 const MIN_PHOTO_EDGE_PX = 16;
@@ -58,7 +58,7 @@ export function releasePhoto({ files }: Pick<Services, 'files'>, photo: Photo): 
 }
 
 export function hasTransparentBackground({ image }: Photo): boolean {
-  const rgba = readSquashedRegion(image, getImageFrame(image), ALPHA_PROBE_SIZE_PX);
+  const rgba = readResizedRegion(image, getImageFrame(image), ALPHA_PROBE_SIZE_PX);
   const transparentAlphas = rgba.filter(
     (value, offset) => offset % 4 === 3 && value <= MAX_TRANSPARENT_ALPHA,
   );

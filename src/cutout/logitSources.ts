@@ -2,7 +2,7 @@ import type { SkImage } from 'react-native-skia';
 
 import type { SegmentationModel } from '../services/segmentation';
 import type { LogitMap } from './logitMap';
-import { readSquashedRegion } from './pixels';
+import { readResizedRegion } from './pixels';
 import type { Rect } from './rect';
 
 /** The side of the square that the bundled model takes and returns. */
@@ -31,7 +31,7 @@ function toPlanarRgb(rgba: Uint8Array): Float32Array {
 
 export function createModelSource(model: SegmentationModel, photoImage: SkImage): LogitSource {
   return async (region) => {
-    const input = toPlanarRgb(readSquashedRegion(photoImage, region, MODEL_INPUT_SIZE_PX));
+    const input = toPlanarRgb(readResizedRegion(photoImage, region, MODEL_INPUT_SIZE_PX));
     return createLogitMap(region, await model.computeLogits(input, MODEL_INPUT_SIZE_PX));
   };
 }
@@ -47,7 +47,7 @@ export function createMaskSource(maskImage: SkImage, frame: Rect): LogitSource {
       width: region.width * scaleX,
       height: region.height * scaleY,
     };
-    const rgba = readSquashedRegion(maskImage, maskRegion, MODEL_INPUT_SIZE_PX);
+    const rgba = readResizedRegion(maskImage, maskRegion, MODEL_INPUT_SIZE_PX);
     const logits = new Float32Array(rgba.length / 4).map(
       (_, index) => (rgba[index * 4] / 127.5 - 1) * PLATFORM_MASK_LOGIT,
     );

@@ -26,8 +26,8 @@ export function readPixelRegion(image: SkImage, region: Rect): PixelRegion {
   return { region, rgba: rgba as Uint8Array };
 }
 
-/** Returns the RGBA bytes of `region` squashed to a square of `sizePx`, averaged by mipmaps. */
-export function readSquashedRegion(image: SkImage, region: Rect, sizePx: number): Uint8Array {
+/** Returns the RGBA bytes of `region` resized to a square of `sizePx`, averaged by mipmaps. */
+export function readResizedRegion(image: SkImage, region: Rect, sizePx: number): Uint8Array {
   return runInDisposalScope((track) => {
     const square = renderImage(
       { widthPx: sizePx, heightPx: sizePx },

@@ -9,7 +9,7 @@ export interface Subject {
   /** The outer contour, then the holes. */
   contours: Contour[];
   bounds: Rect;
-  /** If false, the subject is probably not a sticker and starts unticked. */
+  /** If false, the subject is probably not a sticker and starts excluded. */
   isConfident: boolean;
   /** Depth of the band inside the contours whose pixels are mixed with the background. */
   fringeWidthPx: number;

@@ -1,4 +1,4 @@
-import { isTruncatedPng } from '../rendering/skiaImage';
+import { isTruncatedPng } from '../domain/png';
 
 const JPEG_MARKER_PREFIX = 0xff;
 const JPEG_START_OF_IMAGE = 0xd8;

@@ -1,5 +1,6 @@
 import type { Background } from './background';
 import type { Placement } from './placement';
+import { countCharacters, truncateCharacters } from './text';
 
 export const MAX_BOARD_TITLE_LENGTH = 40;
 
@@ -29,4 +30,9 @@ export interface BoardContent {
   background: Background;
   /** Sorted by ascending `z`. */
   placements: Placement[];
+}
+
+/** Appends `suffix`, shortening `title` so that the result fits the length limit. */
+export function appendTitleSuffix(title: string, suffix: string): string {
+  return truncateCharacters(title, MAX_BOARD_TITLE_LENGTH - countCharacters(suffix)) + suffix;
 }

@@ -30,13 +30,13 @@ test("an event goes to the key's region with the key in a header", () => {
 test('an event carries only its name, its count and system information', () => {
   const { client, getEvents } = createEnabledClient();
 
-  client.trackEvent('stickers_saved', 3);
+  client.trackEvent('exchange_sent', 3);
 
   expect(getEvents()).toEqual([
     {
       timestamp: '2027-01-10T00:00:00.000Z',
       sessionId: expect.stringMatching(/^1799539200\d{8}$/) as string,
-      eventName: 'stickers_saved',
+      eventName: 'exchange_sent',
       systemProps: { ...SYSTEM_INFO, isDebug: false, sdkVersion: 'sticker-board-fetch@1' },
       props: { count: 3 },
     },

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileStore } from '../services/fileStore';
+import { TEMPORARY_DIRECTORY, type FileStore } from '../services/fileStore';
 import { getAssetFileUri } from './assetFile';
 
 /** Reports a synchronous native exception as a rejection, as `FileStore` requires. */
@@ -64,3 +64,8 @@ export const fileStore: FileStore = {
   computeSha256: async (uri) => await new File(uri).digest('SHA-256'),
   getAvailableBytes: () => runAsPromise(() => Paths.availableDiskSpace),
 };
+
+/** Returns a URI in the temporary directory, which it creates. */
+export function prepareTemporaryUri(fileName: string): string {
+  return prepareDestination(fileStore.getCacheUri(`${TEMPORARY_DIRECTORY}/${fileName}`)).uri;
+}

@@ -3,12 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { SubjectCutout } from '../../modules/subject-cutout';
 import type { PhotoNormalizer } from '../services/photos';
 import { getErrorCode } from './errorCode';
-import { fileStore } from './fileStore';
+import { prepareTemporaryUri } from './fileStore';
 
 /** Native code converts to sRGB, because Skia's phone surfaces ignore a Display P3 profile. */
 export const photoNormalizer: PhotoNormalizer = {
   async normalizePhoto(uri, maxEdgePx) {
-    const outputBaseUri = fileStore.getCacheUri(`photo-${randomUUID()}`);
+    const outputBaseUri = prepareTemporaryUri(`photo-${randomUUID()}`);
     try {
       const photo = await SubjectCutout.normalizePhoto(uri, outputBaseUri, maxEdgePx);
       return { status: 'normalized', photo };

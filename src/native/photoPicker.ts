@@ -4,7 +4,7 @@ import { openPicker } from 'react-native-image-crop-picker';
 import type { PhotoPicker } from '../services/photos';
 import { getErrorCode } from './errorCode';
 import { convertPathToUri } from './filePath';
-import { fileStore } from './fileStore';
+import { fileStore, prepareTemporaryUri } from './fileStore';
 
 export function createPhotoPicker(androidPackageName: string): PhotoPicker {
   // On Android the library converts HEIC and WebP into this directory, which is never cleared.
@@ -13,7 +13,7 @@ export function createPhotoPicker(androidPackageName: string): PhotoPicker {
   async function resolvePhotoUri(path: string): Promise<string> {
     const uri = convertPathToUri(path);
     if (!path.includes(convertedPhotoDirectory)) return uri;
-    const cacheUri = fileStore.getCacheUri(`picked-photos/${randomUUID()}.jpg`);
+    const cacheUri = prepareTemporaryUri(`picked-${randomUUID()}.jpg`);
     await fileStore.moveFile(uri, cacheUri);
     return cacheUri;
   }

@@ -7,7 +7,11 @@ import { useStorage } from './useStorage';
 /** All boards, most recently edited first. */
 export function useBoards() {
   const storage = useStorage();
-  return useQuery({ queryKey: queryKeys.boardList, queryFn: () => listBoards(storage) });
+  return useQuery({
+    queryKey: queryKeys.boardList,
+    queryFn: () => listBoards(storage),
+    throwOnError: true,
+  });
 }
 
 /** One board with its placements. `data` is null if the board does not exist. */
@@ -16,6 +20,7 @@ export function useBoard(boardId: string) {
   return useQuery({
     queryKey: queryKeys.getBoardKey(boardId),
     queryFn: () => getBoard(storage, boardId),
+    throwOnError: true,
     gcTime: 0,
   });
 }

@@ -13,7 +13,7 @@ import {
 import type { Size } from '../domain/placementGeometry';
 import { runInDisposalScope, type TrackObject } from './disposalScope';
 import type { RenderBackend } from './renderTarget';
-import { drawScaledImage, renderImage, renderSnapshot, type PixelSize } from './skiaImage';
+import { drawScaledImage, renderImage, renderTextureImage, type PixelSize } from './skiaImage';
 
 /**
  * Stickers are drawn in sticker units: the origin is the centre of the stored image and its long
@@ -86,7 +86,7 @@ export function renderLayer(
 /** Renders the input of a later pass. The image stays on the GPU and is disposed by `track`. */
 export function renderPass(grid: LayerGrid, track: TrackObject, draw: DrawLayerContent): Layer {
   const { size, bounds, drawPixels } = prepareGrid(grid, draw);
-  return { image: track(renderSnapshot(size, drawPixels)), bounds };
+  return { image: track(renderTextureImage(size, drawPixels)), bounds };
 }
 
 export function drawLayer(canvas: SkCanvas, { image, bounds }: Layer): void {

@@ -14,7 +14,7 @@ test.each([0, 1.5, 4097, NaN])('rejects a width of %d', (widthPx) => {
 });
 
 test('a snapshot has the requested size', () => {
-  const snapshot = createRenderTarget(40, 30).makeSnapshot();
+  const snapshot = createRenderTarget(40, 30).createImage();
 
   expect([snapshot.width(), snapshot.height()]).toEqual([40, 30]);
 });
@@ -29,7 +29,7 @@ test('the GPU surface of a disposed target is reused', () => {
 test('a reused surface starts transparent', () => {
   createFilledTarget('#FF0000').dispose();
 
-  const snapshot = createRenderTarget(40, 30).makeSnapshot();
+  const snapshot = createRenderTarget(40, 30).createImage();
 
   expect(readPixels(snapshot).getPixel(0, 0)).toEqual([0, 0, 0, 0]);
 });
@@ -37,14 +37,14 @@ test('a reused surface starts transparent', () => {
 test('a reused surface is not clipped to the previous size', () => {
   createRenderTarget(1, 1).dispose();
 
-  const snapshot = createFilledTarget('#FF0000').makeSnapshot();
+  const snapshot = createFilledTarget('#FF0000').createImage();
 
   expect(readPixels(snapshot).getPixel(39, 29)).toEqual([255, 0, 0, 255]);
 });
 
 test('a snapshot keeps its pixels when its surface is reused', () => {
   const target = createFilledTarget('#FF0000');
-  const snapshot = target.makeSnapshot();
+  const snapshot = target.createImage();
   target.dispose();
 
   createFilledTarget('#0000FF').flush();
@@ -57,5 +57,5 @@ test('targets that are open at the same time do not share pixels', () => {
 
   createFilledTarget('#0000FF');
 
-  expect(readPixels(target.makeSnapshot()).getPixel(0, 0)).toEqual([255, 0, 0, 255]);
+  expect(readPixels(target.createImage()).getPixel(0, 0)).toEqual([255, 0, 0, 255]);
 });

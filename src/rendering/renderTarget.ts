@@ -9,7 +9,7 @@ export interface RenderTarget {
   /** Submits the pending GPU commands, which keep their images alive. */
   flush: () => void;
   /** The caller disposes the image. One from the `gpu` backend is valid only on this thread. */
-  makeSnapshot: () => SkImage;
+  createImage: () => SkImage;
   dispose: () => void;
 }
 
@@ -71,7 +71,7 @@ export function createRenderTarget(
   return {
     canvas,
     flush: () => surface.flush(),
-    makeSnapshot() {
+    createImage() {
       surface.flush();
       return surface.makeImageSnapshot(bounds);
     },

@@ -11,11 +11,12 @@ import {
   type SkRect,
 } from 'react-native-skia';
 
+import { isTruncatedPng } from '../domain/png';
 import { runInDisposalScope, type TrackObject } from './disposalScope';
 import { recordPicture } from './recordPicture';
 import { createRenderTarget, type RenderBackend, type RenderTarget } from './renderTarget';
 
-// Except for `renderSnapshot`, every function here that returns an image returns decoded pixels in
+// Except for `renderTextureImage`, every function here that returns an image returns decoded pixels in
 // CPU memory, which any thread can draw. The caller disposes it.
 
 export interface PixelSize {
@@ -24,23 +25,6 @@ export interface PixelSize {
 }
 
 const BYTES_PER_PIXEL = 4;
-
-const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
-/** A chunk's length, type and checksum fields. */
-const PNG_CHUNK_OVERHEAD_BYTES = 12;
-const PNG_END_CHUNK_TYPE = 0x49454e44;
-
-/** Returns true for a PNG without its end chunk, which Skia would decode with blank rows. */
-export function isTruncatedPng(bytes: Uint8Array): boolean {
-  if (!PNG_SIGNATURE.every((value, index) => bytes[index] === value)) return false;
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  let offset = PNG_SIGNATURE.length;
-  while (offset + PNG_CHUNK_OVERHEAD_BYTES <= bytes.length) {
-    if (view.getUint32(offset + 4) === PNG_END_CHUNK_TYPE) return false;
-    offset += view.getUint32(offset) + PNG_CHUNK_OVERHEAD_BYTES;
-  }
-  return true;
-}
 
 function readPixelBytes(image: SkImage, alphaType: AlphaType): Uint8Array {
   const pixels = image.readPixels(0, 0, {
@@ -93,11 +77,11 @@ export function decodeImage(bytes: Uint8Array): SkImage {
 }
 
 export function readTargetImage(target: RenderTarget): SkImage {
-  return runInDisposalScope((track) => copyToCpuMemory(track(target.makeSnapshot())));
+  return runInDisposalScope((track) => copyToCpuMemory(track(target.createImage())));
 }
 
 /** Like `renderImage`, but an image from the `gpu` backend stays on this thread's GPU context. */
-export function renderSnapshot(
+export function renderTextureImage(
   { widthPx, heightPx }: PixelSize,
   draw: (canvas: SkCanvas, track: TrackObject) => void,
   backend: RenderBackend = 'gpu',
@@ -107,7 +91,7 @@ export function renderSnapshot(
     const picture = track(recordPicture(draw));
     const target = track(createRenderTarget(widthPx, heightPx, backend));
     target.canvas.drawPicture(picture);
-    return target.makeSnapshot();
+    return target.createImage();
   });
 }
 
@@ -117,7 +101,9 @@ export function renderImage(
   draw: (canvas: SkCanvas, track: TrackObject) => void,
   backend: RenderBackend = 'gpu',
 ): SkImage {
-  return runInDisposalScope((track) => copyToCpuMemory(track(renderSnapshot(size, draw, backend))));
+  return runInDisposalScope((track) =>
+    copyToCpuMemory(track(renderTextureImage(size, draw, backend))),
+  );
 }
 
 /** Draws all of `image` into `destination` with trilinear sampling, which does not alias. */

@@ -2,7 +2,6 @@ import type { ComponentType } from 'react';
 
 export type AnalyticsEventName =
   | 'app_opened'
-  | 'stickers_saved'
   | 'board_created'
   | 'board_exported'
   | 'exchange_sent'

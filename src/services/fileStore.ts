@@ -1,3 +1,6 @@
+/** The directory in the cache that the app empties at each launch. */
+export const TEMPORARY_DIRECTORY = 'temporary';
+
 export interface FileEntry {
   name: string;
   sizeBytes: number;

@@ -1,4 +1,3 @@
-import { useEntitlementSync } from '../features/paywall/useEntitlementSync';
 import { useAnalyticsSync } from '../features/settings/useAnalyticsSync';
 import { useWidgetSync } from '../features/widget/useWidgetSync';
 import { useSnapshotRefresh } from '../queries/useSnapshotRefresh';
@@ -10,7 +9,6 @@ export function BackgroundTasks() {
   useForegroundGate();
   useLanguageSync();
   useAnalyticsSync();
-  useEntitlementSync();
   useSnapshotRefresh();
   useWidgetSync();
   return null;

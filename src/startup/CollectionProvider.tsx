@@ -9,6 +9,7 @@ import { useServices } from '../services/useServices';
 import { openStorage, type OpenStorageResult } from '../storage/openStorage';
 import { BackgroundTasks } from './BackgroundTasks';
 import { FailureScreen } from './FailureScreen';
+import { HasRecoveredContext } from './useHasRecovered';
 
 /** Opens the collection behind the splash screen, and shows `children` or the reason it cannot. */
 export function CollectionProvider({ children }: { children: ReactNode }) {
@@ -16,6 +17,7 @@ export function CollectionProvider({ children }: { children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
   const [result, setResult] = useState<OpenStorageResult | null>(null);
   const [attemptCount, setAttemptCount] = useState(1);
+  const [hasRecovered, setHasRecovered] = useState(false);
 
   useEffect(() => {
     void openStorage(services).then(setResult);
@@ -36,13 +38,16 @@ export function CollectionProvider({ children }: { children: ReactNode }) {
       <QueryClientProvider client={queryClient}>
         <ErrorBoundary
           onError={(error) => services.adsAndAnalytics.reportCrash(error)}
-          onReset={() => void queryClient.resetQueries()}
+          onReset={() => {
+            setHasRecovered(true);
+            void queryClient.resetQueries();
+          }}
           fallbackRender={({ resetErrorBoundary }) => (
             <FailureScreen cause="crash" onRetry={() => resetErrorBoundary()} />
           )}
         >
           <BackgroundTasks />
-          {children}
+          <HasRecoveredContext value={hasRecovered}>{children}</HasRecoveredContext>
         </ErrorBoundary>
       </QueryClientProvider>
     </StorageContext>

@@ -1,8 +1,7 @@
 import { noop } from 'es-toolkit';
 
+import { TEMPORARY_DIRECTORY } from '../services/fileStore';
 import type { Services } from '../services/services';
-
-const TEMPORARY_ROOT_PATH = 'temporary';
 
 type FileServices = Pick<Services, 'files' | 'createId'>;
 
@@ -15,7 +14,7 @@ export interface TemporaryDirectory {
 
 /** Reserves a unique directory in the cache. It exists once a file is written to it. */
 export function createTemporaryDirectory({ files, createId }: FileServices): TemporaryDirectory {
-  const path = `${TEMPORARY_ROOT_PATH}/${createId()}`;
+  const path = `${TEMPORARY_DIRECTORY}/${createId()}`;
   const uri = files.getCacheUri(path);
   return {
     uri,
@@ -30,5 +29,5 @@ export function createTemporaryUri(services: FileServices, fileName: string): st
 }
 
 export function deleteTemporaryFiles({ files }: FileServices): Promise<void> {
-  return files.deleteDirectory(files.getCacheUri(TEMPORARY_ROOT_PATH)).catch(noop);
+  return files.deleteDirectory(files.getCacheUri(TEMPORARY_DIRECTORY)).catch(noop);
 }

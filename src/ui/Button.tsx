@@ -10,7 +10,6 @@ const VARIANT_COLORS = {
   primary: { fill: 'accentFill', content: 'onAccent' },
   secondary: { fill: 'fill', content: 'text' },
   surface: { fill: 'surface', content: 'text' },
-  inverse: { fill: 'text', content: 'background' },
   danger: { fill: 'dangerFill', content: 'onAccent' },
 } as const satisfies Record<string, { fill: ColorName; content: ColorName }>;
 

@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
-import { spacing } from './theme';
+import { SHORT_WINDOW_HEIGHT, spacing } from './theme';
 
 /** Keeps the title and the action visible without scrolling on a small phone. */
 const MAX_ILLUSTRATION_HEIGHT_RATIO = { short: 0.27, tall: 0.42 };
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   illustration: number;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, spacing, type ColorName } from './theme';
+import { useGoBack } from './useGoBack';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -23,7 +23,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader(props: ScreenHeaderProps) {
   const { title, subtitle, leaveAction = 'back', onLeave, buttonFill, trailing } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <View style={styles.header}>
       <View style={styles.leading}>
@@ -31,7 +31,7 @@ export function ScreenHeader(props: ScreenHeaderProps) {
           label={t(`common.${leaveAction}`)}
           icon={leaveAction === 'back' ? CaretLeftIcon : XIcon}
           fill={buttonFill}
-          onPress={onLeave ?? (() => navigation.goBack())}
+          onPress={onLeave ?? goBack}
         />
       </View>
       <View style={styles.titles}>

@@ -2,9 +2,10 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { Easing, FadeIn, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { FadeIn, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TRANSITION } from './motion';
 import { Overlay } from './OverlayHost';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -13,7 +14,6 @@ import { useBackButton } from './useBackButton';
 import { useBottomInset } from './useBottomInset';
 import { createThemedStyles } from './useTheme';
 
-const TRANSITION = { duration: 240, easing: Easing.out(Easing.cubic) };
 const HANDLE_HEIGHT = 16;
 /** Only a vertical drag past this range moves the sheet. Any other would cancel a slider's drag. */
 const PAN_SLOP_RANGE: [number, number] = [-10, 10];

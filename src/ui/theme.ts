@@ -74,3 +74,6 @@ export const shadows = {
 } as const;
 
 export const MIN_TARGET_SIZE = 44;
+
+/** Below this window height, screens use their compact layout. */
+export const SHORT_WINDOW_HEIGHT = 700;

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listStickers } from '../../src/storage/stickerRepository';
+import { setAppState } from '../appState';
 import { openCapture, readAlphas, takePhoto, waitForStickerDetail } from '../captureHelpers';
 import { createFakeServices } from '../createFakeServices';
 import { pressButton, renderApp } from '../renderApp';
@@ -22,15 +23,19 @@ test('acceptance check 3: a desk photo becomes a transparent sticker in the Libr
   const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Offline'));
   const services = createFakeServices();
   services.platformSegmenter.result = { status: 'unavailable' };
-  // On a busy machine the first load alone can use up the segmentation timeout.
+  // The first load must not count toward the segmentation timeout.
   await services.segmentationModel.loadModel();
   const { storage } = await renderApp({}, services);
+  const fetchSubscription = jest.spyOn(services.billing, 'fetchSubscription');
 
   await openCapture();
+  await setAppState('active');
   await takePhoto(services, readSample('photos/desk-single.jpg'));
   await pressButton('Save sticker');
   await waitForStickerDetail();
   expect(fetch).not.toHaveBeenCalled();
+  expect(fetchSubscription).not.toHaveBeenCalled();
+  expect(services.adsAndAnalytics.events).toEqual([{ name: 'app_opened' }]);
   expect(screen.queryByTestId('ad-banner', { includeHiddenElements: true })).toBeNull();
   await pressButton('Back');
 

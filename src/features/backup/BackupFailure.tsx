@@ -25,7 +25,7 @@ export function BackupFailure({ state, flow }: BackupFailureProps) {
       message={t(`${keyPrefix}.message`)}
       footer={
         <ButtonRow>
-          <Button label={t('common.close')} variant="secondary" onPress={flow.reset} />
+          <Button label={t('common.close')} variant="secondary" onPress={flow.resetState} />
           <Button
             label={t(needsAnotherFile ? 'backup.failure.chooseAnother' : 'common.tryAgain')}
             onPress={isRestore ? flow.startRestore : flow.startBackup}

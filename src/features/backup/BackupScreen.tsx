@@ -13,7 +13,7 @@ export function BackupScreen() {
   const { t } = useTranslation();
   const flow = useBackupFlow();
   // Going back during an operation cancels it, and the screen stays to report that.
-  usePreventRemove(flow.state.status === 'running', flow.cancel);
+  usePreventRemove(flow.state.status === 'running', flow.cancelOperation);
   return (
     <Screen>
       <ScreenHeader title={t('backup.title')} />
@@ -32,13 +32,13 @@ function BackupContent({ flow }: { flow: BackupFlow }) {
         <BackupProgress
           operation={state.operation}
           percent={state.percent}
-          onCancel={flow.cancel}
+          onCancel={flow.cancelOperation}
         />
       );
     case 'saved':
-      return <SavedResult sizeBytes={state.sizeBytes} onDone={flow.reset} />;
+      return <SavedResult sizeBytes={state.sizeBytes} onDone={flow.resetState} />;
     case 'restored':
-      return <RestoredResult summary={state.summary} onDone={flow.reset} />;
+      return <RestoredResult summary={state.summary} onDone={flow.resetState} />;
     case 'notSaved':
     case 'failed':
       return <BackupFailure state={state} flow={flow} />;

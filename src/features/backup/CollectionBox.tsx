@@ -8,12 +8,11 @@ import { useBoards } from '../../queries/useBoards';
 import { useStickers } from '../../queries/useStickers';
 import { useServices } from '../../services/useServices';
 import { Text } from '../../ui/Text';
-import { radii, shadows, THEMES } from '../../ui/theme';
+import { radii, shadows, SHORT_WINDOW_HEIGHT, THEMES } from '../../ui/theme';
 import { ColorSchemeOverride } from '../../ui/useTheme';
 import { BOX_HEIGHT, BOX_WIDTH, BoxBack, BoxFront } from './BoxDrawing';
 
 const MAX_HEIGHT_RATIO = { short: 0.24, tall: 0.31 };
-const SHORT_WINDOW_HEIGHT = 700;
 
 /** Like the bundled illustrations, the box has the same colours in both themes. */
 const { colors } = THEMES.light;

@@ -51,8 +51,8 @@ export function useBackupFlow() {
     state,
     startBackup: () => void runOperation('backup', shareBackup),
     startRestore: () => void runOperation('restore', restorePickedFile),
-    cancel: () => controllerRef.current?.abort(),
-    reset: () => setState({ status: 'idle' }),
+    cancelOperation: () => controllerRef.current?.abort(),
+    resetState: () => setState({ status: 'idle' }),
   };
 }
 
@@ -95,14 +95,14 @@ function useRestorePickedFile() {
   const { t } = useTranslation();
   const { incomingFiles, adsAndAnalytics } = useServices();
   const restoreBackup = useRestoreBackup();
-  const getCopyTitle = (title: string) => t('backup.copyTitle', { title });
+  const copySuffix = t('backup.copySuffix');
 
   return async (task: BackupTask): Promise<BackupState> => {
     const uri = await incomingFiles.pickFile();
     if (uri === null) return { status: 'idle' };
     task.onProgress(0);
     try {
-      const summary = await restoreBackup.mutateAsync({ ...task, uri, getCopyTitle });
+      const summary = await restoreBackup.mutateAsync({ ...task, uri, copySuffix });
       adsAndAnalytics.trackEvent('backup_restored', summary.addedStickerCount);
       return { status: 'restored', summary };
     } finally {

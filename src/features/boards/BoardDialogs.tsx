@@ -3,9 +3,8 @@ import { StyleSheet, type LayoutRectangle } from 'react-native';
 
 import { BoardThumbnail } from '../../components/BoardThumbnail';
 import { useBoardLimit } from '../../components/useBoardLimit';
-import { MAX_BOARD_TITLE_LENGTH } from '../../domain/board';
+import { appendTitleSuffix } from '../../domain/board';
 import type { BoardSummary } from '../../domain/savedBoard';
-import { countCharacters, truncateCharacters } from '../../domain/text';
 import { useDeleteBoard, useDuplicateBoard } from '../../queries/useBoardMutations';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Sheet } from '../../ui/Sheet';
@@ -35,9 +34,7 @@ export function BoardDialogs({ dialog, onChange }: BoardDialogsProps) {
 
   const [duplicateBoard] = useExclusiveAction(async (board: BoardSummary) => {
     closeDialog();
-    const suffix = t('boards.copySuffix');
-    const title =
-      truncateCharacters(board.title, MAX_BOARD_TITLE_LENGTH - countCharacters(suffix)) + suffix;
+    const title = appendTitleSuffix(board.title, t('boards.copySuffix'));
     await duplicateMutation.mutateAsync({ boardId: board.id, title }).catch(showCreationError);
   });
 

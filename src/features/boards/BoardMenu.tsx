@@ -11,11 +11,12 @@ import {
   View,
   type LayoutRectangle,
 } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BoardThumbnail } from '../../components/BoardThumbnail';
 import type { Board } from '../../domain/board';
+import { FADE_IN } from '../../ui/motion';
 import { Overlay } from '../../ui/OverlayHost';
 import { Text } from '../../ui/Text';
 import { radii, shadows, spacing } from '../../ui/theme';
@@ -32,7 +33,6 @@ const MENU_ITEMS = [
 
 const MENU_WIDTH = 232;
 const ITEM_HEIGHT = 52;
-const FADE_DURATION_MS = 150;
 
 interface BoardMenuProps {
   board: Board;
@@ -56,7 +56,7 @@ export function BoardMenu({ board, anchor, onSelect, onClose }: BoardMenuProps) 
 
   return (
     <Overlay isModal>
-      <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={StyleSheet.absoluteFill}>
+      <Animated.View entering={FADE_IN} style={StyleSheet.absoluteFill}>
         <BlurView intensity={50} tint={colorScheme} style={StyleSheet.absoluteFill} />
         <Pressable
           role="button"

@@ -54,7 +54,7 @@ function CameraContent({ onPhotoTaken, onPickPhotos }: CameraContentProps) {
     return (
       <CameraUnavailable
         reason="cameraDenied"
-        onRemedy={() => void openSystemSettings().then(() => checkPermission())}
+        onRecover={() => void openSystemSettings().then(() => checkPermission())}
         onPickPhotos={onPickPhotos}
       />
     );
@@ -67,7 +67,7 @@ function CameraContent({ onPhotoTaken, onPickPhotos }: CameraContentProps) {
     return (
       <CameraUnavailable
         reason="cameraFailed"
-        onRemedy={restartCamera}
+        onRecover={restartCamera}
         onPickPhotos={onPickPhotos}
       />
     );

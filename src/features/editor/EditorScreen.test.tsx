@@ -12,7 +12,7 @@ import {
 } from '../../../test/editorHelpers';
 import { pressButton, renderApp } from '../../../test/renderApp';
 import type { BoardSeed } from '../../../test/seedCollection';
-import { deleteBoard } from '../../storage/boardRepository';
+import { deleteBoard, listBoards } from '../../storage/boardRepository';
 
 const CENTER = { x: 0.5, y: 0.5 };
 const TARGET = { x: 0.7, y: 0.2 };
@@ -38,6 +38,10 @@ test('an empty board shows a hint', async () => {
 
 test('a board that no longer exists says so', async () => {
   const { storage, boards } = await renderApp({ boards: [{ title: 'Spring' }] });
+  // Saving the snapshot refreshes the list, which would remove the card.
+  await waitFor(async () =>
+    expect(await listBoards(storage)).toMatchObject([{ isSnapshotStale: false }]),
+  );
   await screen.findByRole('button', { name: 'Spring' });
   await deleteBoard(storage, boards[0].id);
 

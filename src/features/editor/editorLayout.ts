@@ -11,7 +11,7 @@ import {
   type Rect,
   type Viewport,
 } from '../../domain/viewport';
-import { MIN_TARGET_SIZE, radii, spacing } from '../../ui/theme';
+import { MIN_TARGET_SIZE, radii, SHORT_WINDOW_HEIGHT, spacing } from '../../ui/theme';
 
 export const HEADER_HEIGHT = 60;
 export const ITEM_TOOLBAR_HEIGHT = 66;
@@ -19,7 +19,6 @@ export const MAIN_TOOLBAR_HEIGHT = 54;
 export const TOOLBAR_GAP = spacing.md;
 
 const STAGE_MARGIN = spacing.sm;
-const COMPACT_SCREEN_HEIGHT = 700;
 /** Keeps the viewport's zoom positive beside a sheet that fills the screen. */
 const MIN_AREA_HEIGHT = 40;
 
@@ -51,7 +50,7 @@ export function computeEditorLayout(
   insets: { top: number; bottom: number },
   aspect: BoardAspect,
 ): EditorLayout {
-  const isCompact = screenSize.height < COMPACT_SCREEN_HEIGHT;
+  const isCompact = screenSize.height < SHORT_WINDOW_HEIGHT;
   const zoomRowHeight = isCompact ? STAGE_MARGIN : MIN_TARGET_SIZE;
   const controlsHeight = zoomRowHeight + ITEM_TOOLBAR_HEIGHT + TOOLBAR_GAP + MAIN_TOOLBAR_HEIGHT;
   const stage = getAreaBetween(

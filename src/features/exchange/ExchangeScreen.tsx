@@ -29,7 +29,8 @@ export function ExchangeScreen() {
   const { showError } = useErrorToast();
   const paddingBottom = useTabBarClearance();
   const openCapture = useOpenCapture();
-  const { data: stickers } = useStickers();
+  const { data: stickers, error } = useStickers();
+  if (error) throw error;
 
   const [pickFile] = useExclusiveAction(async () => {
     const fileUri = await incomingFiles

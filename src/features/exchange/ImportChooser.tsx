@@ -16,6 +16,7 @@ import { spacing } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { useErrorToast } from '../../ui/useErrorToast';
 import { useExclusiveAction } from '../../ui/useExclusiveAction';
+import { useGoBack } from '../../ui/useGoBack';
 import { ImportCard } from './ImportCard';
 import { ImportFooter } from './ImportFooter';
 import type { ReceivedSticker } from './readExchangeFile';
@@ -29,6 +30,7 @@ interface ImportChooserProps {
 export function ImportChooser({ receivedStickers, libraryStickers }: ImportChooserProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
+  const goBack = useGoBack();
   const { adsAndAnalytics } = useServices();
   const { showStorageError } = useErrorToast();
   const createStickers = useCreateStickers();
@@ -63,7 +65,7 @@ export function ImportChooser({ receivedStickers, libraryStickers }: ImportChoos
           </Text>
           <Text color="textSecondary">{t('exchange.chooseHint')}</Text>
         </View>
-        <IconButton label={t('common.close')} icon={XIcon} onPress={() => navigation.goBack()} />
+        <IconButton label={t('common.close')} icon={XIcon} onPress={goBack} />
       </View>
       <ScrollView contentContainerStyle={styles.grid}>
         {pendingStickers.map((sticker) => (

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,12 +14,14 @@ import { EmptyState } from '../../ui/EmptyState';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { useGoBack } from '../../ui/useGoBack';
 import { ImportChooser } from './ImportChooser';
 import { readExchangeFile } from './readExchangeFile';
 
-export function ImportPreviewScreen({ route, navigation }: RootScreenProps<'ImportPreview'>) {
+export function ImportPreviewScreen({ route }: RootScreenProps<'ImportPreview'>) {
   const { fileUri } = route.params;
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const services = useServices();
   const { data: libraryStickers } = useStickers();
   const { data: result, refetch } = useQuery({
@@ -27,7 +30,10 @@ export function ImportPreviewScreen({ route, navigation }: RootScreenProps<'Impo
     gcTime: 0,
     structuralSharing: false,
   });
-  useEffect(() => () => void services.incomingFiles.releaseFile(fileUri), [services, fileUri]);
+  useEffect(
+    () => () => void services.incomingFiles.releaseFile(fileUri).catch(noop),
+    [services, fileUri],
+  );
 
   if (result === undefined || libraryStickers === undefined) {
     return (
@@ -50,7 +56,7 @@ export function ImportPreviewScreen({ route, navigation }: RootScreenProps<'Impo
         message={t(`exchange.failure.${result.status}.message`)}
       />
       <ButtonRow>
-        <Button variant="secondary" label={t('common.close')} onPress={() => navigation.goBack()} />
+        <Button variant="secondary" label={t('common.close')} onPress={goBack} />
         {result.status === 'storageFull' && (
           <Button label={t('common.tryAgain')} onPress={() => void refetch()} />
         )}

@@ -11,6 +11,7 @@ import { useStickerSearch } from '../../components/useStickerSearch';
 import { MAX_EXCHANGE_STICKER_COUNT } from '../../domain/exchangePackage';
 import type { Sticker } from '../../domain/sticker';
 import { playHaptic } from '../../ui/haptics';
+import { SHORT_WINDOW_HEIGHT } from '../../ui/theme';
 import { useBackButton } from '../../ui/useBackButton';
 import { useTabBarClearance } from '../../ui/useBottomInset';
 import { useErrorToast } from '../../ui/useErrorToast';
@@ -18,8 +19,6 @@ import { SendOptions } from './SendOptions';
 import { SendPanel } from './SendPanel';
 import { useSendStickers } from './useSendStickers';
 
-/** In a shorter window, relative to the text size, the send panel scrolls with the grid. */
-const MIN_HEIGHT_FOR_FIXED_PANEL = 700;
 /** A smaller library is quicker to scan than to search. */
 const MIN_SEARCHABLE_STICKER_COUNT = 31;
 
@@ -53,7 +52,7 @@ export function StickerSender({ stickers }: { stickers: Sticker[] }) {
     setPickedIds(nextIds);
   }
 
-  const isPanelFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_PANEL;
+  const isPanelFixed = height / fontScale >= SHORT_WINDOW_HEIGHT;
   const isSearchable = stickers.length >= MIN_SEARCHABLE_STICKER_COUNT || search.isFiltering;
   const panel = (
     <SendPanel selectedCount={selectedIds.length} isSending={isSending} onSend={sendStickers} />

@@ -51,7 +51,11 @@ async function readPackage(
   if (await isTooLarge(files, sourceUri)) return { status: 'tooLarge' };
   // An Android content provider may report a size of 0 for any file, so the copy is checked too.
   const packageUri = directory.getFileUri('package');
-  await files.copyFile(sourceUri, packageUri).catch(throwWriteError);
+  await files.copyFile(sourceUri, packageUri).catch(async (error: unknown) => {
+    // The copy also fails if the source is unreadable, as a cloud file is while offline.
+    const hasSpace = (await files.getAvailableBytes()) > MAX_EXCHANGE_FILE_BYTES;
+    throw hasSpace ? error : new StorageWriteError(error);
+  });
   if (await isTooLarge(files, packageUri)) return { status: 'tooLarge' };
 
   const entries = [];

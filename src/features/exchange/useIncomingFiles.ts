@@ -5,14 +5,14 @@ import type { RootNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
 
 /** Opens files from the system above the current screen. Call it in the root stack's first screen. */
-export function useIncomingFiles(): void {
+export function useIncomingFiles(isLaunch: boolean): void {
   const { incomingFiles } = useServices();
   const navigation = useNavigation<RootNavigation>();
   useEffect(() => {
     const openFile = (fileUri: string | null) => {
       if (fileUri !== null) navigation.push('ImportPreview', { fileUri });
     };
-    void incomingFiles.getInitialUri().then(openFile);
+    if (isLaunch) void incomingFiles.getInitialUri().then(openFile);
     return incomingFiles.subscribeToUris(openFile);
-  }, [incomingFiles, navigation]);
+  }, [incomingFiles, isLaunch, navigation]);
 }

@@ -57,7 +57,7 @@ export function DeleteStickersSheet({ stickers, onClose, onDeleted }: DeleteStic
     <ConfirmSheet
       // Waiting for the board count keeps the warning from changing while it is read.
       isOpen={count > 0 && !isPending}
-      illustration={<AffectedPictures stickers={stickers} boards={boards ?? []} />}
+      illustration={<AffectedThumbnails stickers={stickers} boards={boards ?? []} />}
       title={t('library.delete.title', { count })}
       message={getMessage()}
       confirmLabel={t('library.delete.confirm', { count })}
@@ -70,7 +70,7 @@ export function DeleteStickersSheet({ stickers, onClose, onDeleted }: DeleteStic
 }
 
 /** Fans out the boards that will change or, if there are none, the stickers themselves. */
-function AffectedPictures({ stickers, boards }: { stickers: Sticker[]; boards: Board[] }) {
+function AffectedThumbnails({ stickers, boards }: { stickers: Sticker[]; boards: Board[] }) {
   const { files } = useServices();
   const height = useWindowDimensions().height * PICTURE_HEIGHT_RATIO;
   const pictures =

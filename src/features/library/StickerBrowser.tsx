@@ -19,7 +19,7 @@ import { AdBanner } from './AdBanner';
 import { FreeTierCounter } from './FreeTierCounter';
 import { SelectAllButton } from './selection/SelectAllButton';
 import { SelectionToolbar } from './selection/SelectionToolbar';
-import { useSelection, type Selection } from './selection/useSelection';
+import { useStickerSelection, type Selection } from './selection/useStickerSelection';
 import { SortButton } from './SortButton';
 
 /** The Library's content when it has stickers. */
@@ -28,7 +28,7 @@ export function StickerBrowser({ stickers }: { stickers: Sticker[] }) {
   const [sortOrder, setSortOrder] = useState<StickerSortOrder>('newest');
   const sortedStickers = useMemo(() => sortStickers(stickers, sortOrder), [stickers, sortOrder]);
   const search = useStickerSearch(sortedStickers);
-  const selection = useSelection(stickers);
+  const selection = useStickerSelection(stickers);
   const [isAdVisible, setIsAdVisible] = useState(false);
   const tabBarClearance = useTabBarClearance();
   const gridRef = useRef<StickerGridHandle>(null);
@@ -78,14 +78,24 @@ function LibraryHeader(props: { stickerCount: number; selection: Selection }) {
   if (selection.isActive) {
     return (
       <TabHeader title={t('library.selection.title', { count: selection.stickers.length })}>
-        <Button isCompact variant="secondary" label={t('common.done')} onPress={selection.end} />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('common.done')}
+          onPress={selection.endSelection}
+        />
       </TabHeader>
     );
   }
   return (
     <TabHeader title={t('common.tabs.Library')}>
       <FreeTierCounter stickerCount={stickerCount} />
-      <Button isCompact variant="secondary" label={t('library.select')} onPress={selection.start} />
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('library.select')}
+        onPress={selection.startSelection}
+      />
     </TabHeader>
   );
 }

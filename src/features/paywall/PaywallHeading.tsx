@@ -5,10 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { FREE_BOARD_LIMIT, FREE_STICKER_LIMIT, type PaywallReason } from '../../domain/freeTier';
 import { Text } from '../../ui/Text';
-import { radii, spacing } from '../../ui/theme';
+import { radii, SHORT_WINDOW_HEIGHT, spacing } from '../../ui/theme';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface PaywallHeadingProps {
   reason: PaywallReason;

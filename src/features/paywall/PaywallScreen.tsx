@@ -15,6 +15,7 @@ import { useServices } from '../../services/useServices';
 import { IconButton } from '../../ui/IconButton';
 import { radii, spacing } from '../../ui/theme';
 import { useBottomInset } from '../../ui/useBottomInset';
+import { useGoBack } from '../../ui/useGoBack';
 import { createThemedStyles } from '../../ui/useTheme';
 import { BenefitList } from './BenefitList';
 import { PaywallHeading } from './PaywallHeading';
@@ -36,7 +37,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const isContentClipped = Math.round(contentHeight) > Math.round(viewportHeight);
-  const closePaywall = () => navigation.goBack();
+  const closePaywall = useGoBack();
 
   useEffect(() => adsAndAnalytics.trackEvent('paywall_opened'), [adsAndAnalytics]);
   useEffect(() => {

@@ -1,26 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
 
+import type { RootNavigation } from '../../navigation/routes';
 import { useSavePurchase, useSubscriptionVerification } from '../../queries/useBilling';
 import { useIsPro } from '../../queries/useIsPro';
 import { useServices } from '../../services/useServices';
 import { playHaptic } from '../../ui/haptics';
 import { showToast } from '../../ui/toast';
+import { useAppStateListener } from '../../ui/useAppStateListener';
 
 /** Verifies at launch and on each return to the foreground, and saves purchases that finish late. */
 export function useEntitlementSync(): void {
   const { billing } = useServices();
+  const navigation = useNavigation<RootNavigation>();
   const { refetch: verifySubscription } = useSubscriptionVerification();
   const { mutate: savePurchase } = useSavePurchase();
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void verifySubscription();
-    });
-    return () => subscription.remove();
-  }, [verifySubscription]);
+  useAppStateListener((appState) => {
+    // The permission prompt and the photo picker also leave the foreground, and capture is offline.
+    const isCapturing = navigation.getState().routes.some(({ name }) => name === 'Capture');
+    if (appState === 'active' && !isCapturing) void verifySubscription();
+  });
 
   // If saving fails, the next verification saves the purchase.
   useEffect(() => billing.subscribeToPurchases(savePurchase), [billing, savePurchase]);

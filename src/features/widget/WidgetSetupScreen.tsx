@@ -31,6 +31,13 @@ export function WidgetSetupScreen({ navigation }: RootScreenProps<'WidgetSetup'>
     updateSettings({ widgetBoardId }, { onError: showStorageError });
   }
 
+  function openBoards(): void {
+    // The widget's link can open this screen above an unsaved cutout review.
+    if (navigation.getState().routes.some(({ name }) => name === 'CutoutReview'))
+      navigation.goBack();
+    else navigation.popTo('Tabs', { screen: 'Boards' });
+  }
+
   const header = (
     <>
       <HomeScreenPreview board={widgetBoard} />
@@ -42,11 +49,7 @@ export function WidgetSetupScreen({ navigation }: RootScreenProps<'WidgetSetup'>
   const emptyState = (
     <View style={styles.emptyState}>
       <Text color="textSecondary">{t('widget.noBoards')}</Text>
-      <Button
-        isCompact
-        label={t('widget.goToBoards')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Boards' })}
-      />
+      <Button isCompact label={t('widget.goToBoards')} onPress={openBoards} />
     </View>
   );
   return (

@@ -12,7 +12,7 @@ import { showToast } from '../../ui/toast';
 import { getRoutesAfterLink } from './linkRoutes';
 
 /** Follows the widget's links, from a cold or a warm start. Call it in the root stack's first screen. */
-export function useAppLinks(): void {
+export function useAppLinks(isLaunch: boolean): void {
   const { t } = useTranslation();
   const { links } = useServices();
   const storage = useStorage();
@@ -36,7 +36,7 @@ export function useAppLinks(): void {
   });
 
   useEffect(() => {
-    void links.getInitialUrl().then((url) => followUrl(url));
+    if (isLaunch) void links.getInitialUrl().then((url) => followUrl(url));
     return links.subscribeToUrls((url) => void followUrl(url));
-  }, [links]);
+  }, [isLaunch, links]);
 }

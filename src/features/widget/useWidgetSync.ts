@@ -13,7 +13,8 @@ export function useWidgetSync(): void {
   const { t } = useTranslation();
   const { widget, files } = useServices();
   const board = useWidgetBoard();
-  const isUnset = board === null;
+  // Until a new board has a snapshot, the widget must not keep showing the previous board.
+  const isUnset = board === null || board?.snapshotPath === null;
   const message = t('widget.chooseBoard');
   const { id: boardId, title = '', snapshotPath } = board ?? {};
 
@@ -22,7 +23,6 @@ export function useWidgetSync(): void {
   }, [isUnset, message, widget]);
 
   useEffect(() => {
-    // A new board has no snapshot until the background refresh has rendered one.
     if (!boardId || !snapshotPath) return;
     const snapshotUri = files.getDocumentUri(snapshotPath);
     widget.updateWidget({ kind: 'board', boardId, title, snapshotUri }).catch(noop);

@@ -4,7 +4,7 @@ export const backup = {
   restore: 'Restore',
   boardCount_one: '{{count}} board',
   boardCount_other: '{{count}} boards',
-  copyTitle: '{{title}} (restored)',
+  copySuffix: ' (restored)',
   cancelled: 'Cancelled. Nothing has changed.',
   overview: {
     title: 'Keep it all safe',

@@ -6,7 +6,7 @@ export const backup: typeof english = {
   restore: '復元する',
   boardCount_one: 'ボード{{count}}枚',
   boardCount_other: 'ボード{{count}}枚',
-  copyTitle: '{{title}}（復元）',
+  copySuffix: '（復元）',
   cancelled: 'キャンセルしました。変更はありません。',
   overview: {
     title: 'まるごと保存',

@@ -4,6 +4,7 @@ import { widgetsDirectory } from 'expo-widgets';
 import PQueue from 'p-queue';
 
 import logoAsset from '../../../assets/app-icon/widget-logo.png';
+import { formatAppLink } from '../../domain/appLink';
 import type { Widget, WidgetContent } from '../../services/widget';
 import { getAssetFileUri } from '../assetFile';
 import { fileStore } from '../fileStore';
@@ -35,6 +36,6 @@ async function replaceContent(content: WidgetContent): Promise<void> {
 
 function createProps(content: WidgetContent, imageUri: string): BoardWidgetProps {
   if (content.kind === 'unset') return { ...INITIAL_PROPS, label: content.message, imageUri };
-  const url = `stickerboard://board/${encodeURIComponent(content.boardId)}`;
+  const url = formatAppLink({ kind: 'board', boardId: content.boardId });
   return { kind: 'board', url, label: content.title, imageUri };
 }

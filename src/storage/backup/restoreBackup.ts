@@ -1,7 +1,6 @@
 import type { BackupBoard, BackupCollection } from '../../domain/backupCollection';
-import { MAX_BOARD_TITLE_LENGTH } from '../../domain/board';
+import { appendTitleSuffix } from '../../domain/board';
 import { getRestoreKey, planRestore, type LocalVersions } from '../../domain/restorePlan';
-import { truncateCharacters } from '../../domain/text';
 import type { Archiver } from '../../services/archiver';
 import { copyBoardImages } from '../boardImages';
 import { insertBoard } from '../boardRows';
@@ -23,8 +22,8 @@ import { verifyBackup } from './verifyBackup';
 
 export interface RestoreRequest extends BackupTask {
   uri: string;
-  /** Returns the translated title of a board that is added beside its local version. */
-  getCopyTitle: (title: string) => string;
+  /** Appended to the title of a board that is added as a copy. */
+  copySuffix: string;
 }
 
 export interface RestoreSummary {
@@ -66,7 +65,7 @@ function createBoardCopy(board: BackupBoard, title: string, createId: () => stri
   return {
     ...board,
     id: createId(),
-    title: truncateCharacters(title, MAX_BOARD_TITLE_LENGTH),
+    title,
     restoreKey: getRestoreKey(board),
     placements: board.placements.map((placement) => ({ ...placement, id: createId() })),
   };
@@ -92,7 +91,7 @@ function mergeCollection(
     );
 
     const copies = plan.copiedBoards.map((board) =>
-      createBoardCopy(board, request.getCopyTitle(board.title), storage.createId),
+      createBoardCopy(board, appendTitleSuffix(board.title, request.copySuffix), storage.createId),
     );
     const boards = [...plan.addedBoards, ...copies];
     await processItems(createSubtask(request, 0.95, 1), boards, async (board) => {

@@ -44,7 +44,7 @@ function getFraming(image: SkImage, subjectBounds: Rect, stageSize: Size) {
   return { viewport, limits: { stageSize, photoSize, minZoom, maxZoom } };
 }
 
-/** Handles every touch on the UI thread. JavaScript hears of a stroke once, when it ends. */
+/** Handles every touch on the UI thread. JavaScript is notified of a stroke once, when it ends. */
 export function useBrushGesture(options: BrushOptions) {
   const { image, subjectBounds, stageSize, brush, strokes, onStroke } = options;
   const { viewport, limits } = useMemo(

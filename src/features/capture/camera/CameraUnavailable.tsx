@@ -10,20 +10,20 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { spacing } from '../../../ui/theme';
 
-const REMEDIES = {
+const RECOVERY_ACTIONS = {
   cameraDenied: { labelKey: 'common.openSettings', icon: GearSixIcon },
   cameraFailed: { labelKey: 'common.tryAgain', icon: ArrowCounterClockwiseIcon },
 } as const;
 
 interface CameraUnavailableProps {
-  reason: keyof typeof REMEDIES;
-  onRemedy: () => void;
+  reason: keyof typeof RECOVERY_ACTIONS;
+  onRecover: () => void;
   onPickPhotos: () => void;
 }
 
-export function CameraUnavailable({ reason, onRemedy, onPickPhotos }: CameraUnavailableProps) {
+export function CameraUnavailable({ reason, onRecover, onPickPhotos }: CameraUnavailableProps) {
   const { t } = useTranslation();
-  const { labelKey, icon } = REMEDIES[reason];
+  const { labelKey, icon } = RECOVERY_ACTIONS[reason];
   return (
     <>
       <ScreenHeader title={t('capture.title')} leaveAction="close" />
@@ -34,7 +34,7 @@ export function CameraUnavailable({ reason, onRemedy, onPickPhotos }: CameraUnav
         message={t(`capture.${reason}.message`)}
       />
       <View style={styles.actions}>
-        <Button label={t(labelKey)} icon={icon} onPress={onRemedy} />
+        <Button label={t(labelKey)} icon={icon} onPress={onRecover} />
         <Button
           variant="secondary"
           label={t('capture.choosePhotos')}

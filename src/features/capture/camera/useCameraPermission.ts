@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import type { Camera, CameraPermission } from '../../../services/camera';
 import { useServices } from '../../../services/useServices';
+import { useAppStateListener } from '../../../ui/useAppStateListener';
 
 async function resolvePermission(camera: Camera): Promise<CameraPermission> {
   const permission = await camera.getPermission();
@@ -18,12 +17,9 @@ export function useCameraPermission() {
     queryFn: () => resolvePermission(camera),
     gcTime: 0,
   });
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      // The system prompt itself changes the app state, and must not be requested twice.
-      if (appState === 'active') void refetch({ cancelRefetch: false });
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useAppStateListener((appState) => {
+    // The system prompt itself changes the app state, and must not be requested twice.
+    if (appState === 'active') void refetch({ cancelRefetch: false });
+  });
   return { permission: data, isError, checkPermission: refetch };
 }

@@ -1,16 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Easing,
-  ReduceMotion,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Easing, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { Photo } from '../../../cutout/loadPhoto';
 import { playHaptic } from '../../../ui/haptics';
+import { CROSS_FADE } from '../../../ui/motion';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
 import { TextButton } from '../../../ui/TextButton';
@@ -24,7 +19,6 @@ import { PhotoStage } from './Stage';
 import { useSegmentation } from './useSegmentation';
 
 const LIFT = { duration: 450, easing: Easing.out(Easing.cubic) };
-const CROSS_FADE = { duration: 150, reduceMotion: ReduceMotion.Never };
 const LIFT_HOLD_MS = 200;
 /** The part of the progress bar that is filled before segmentation reports any progress. */
 const INITIAL_FRACTIONS = { loading: 0.08, segmenting: 0.25 };

@@ -2,15 +2,14 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
+import { FADE_IN } from '../../../ui/motion';
 import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { spacing, type ColorName } from '../../../ui/theme';
 import { useBackButton } from '../../../ui/useBackButton';
 import { useReview } from './reviewContext';
-
-const CROSS_FADE = FadeIn.duration(150).reduceMotion(ReduceMotion.Never);
 
 interface ReviewLayoutProps {
   title: string;
@@ -39,7 +38,7 @@ export function ReviewLayout(props: ReviewLayoutProps) {
 
   return (
     <Screen background={props.background}>
-      <Animated.View entering={CROSS_FADE} style={[styles.content, isSaving && styles.inert]}>
+      <Animated.View entering={FADE_IN} style={[styles.content, isSaving && styles.inert]}>
         <ScreenHeader
           title={props.title}
           subtitle={subtitle.length > 0 ? subtitle.join(' · ') : undefined}

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
 
 import type { RootNavigation, RootStackParamList } from '../../../navigation/routes';
-import { useServices } from '../../../services/useServices';
 
 /** Capture and the review above it. */
 const CAPTURE_ROUTE_COUNT = 2;
@@ -25,18 +24,22 @@ export function usePhotoBatch(
   pickPhotos: () => void,
 ) {
   const navigation = useNavigation<RootNavigation>();
-  const { adsAndAnalytics } = useServices();
   const [photoIndex, setPhotoIndex] = useState(0);
   const savedIdsRef = useRef<string[]>([]);
   const remainingPhotoCount = photoUris.length - photoIndex - 1;
 
+  const deferredEndRef = useRef<(() => void) | null>(null);
+  useFocusEffect(useCallback(() => deferredEndRef.current?.(), []));
+
   const endReview = (leaveUnsaved: () => void) => {
-    // The second tap of a double tap arrives after the route has been removed.
-    if (!navigation.isFocused()) return;
-    const savedIds = savedIdsRef.current;
-    if (savedIds.length === 0) return leaveUnsaved();
-    showSavedStickers(navigation, savedIds);
-    adsAndAnalytics.trackEvent('stickers_saved', savedIds.length);
+    const leaveReview = () => {
+      deferredEndRef.current = null;
+      if (savedIdsRef.current.length === 0) leaveUnsaved();
+      else showSavedStickers(navigation, savedIdsRef.current);
+    };
+    // A link can cover the review during a save. After a double tap the route never refocuses.
+    if (navigation.isFocused()) leaveReview();
+    else deferredEndRef.current = leaveReview;
   };
   const returnToCamera = () => endReview(() => navigation.goBack());
 

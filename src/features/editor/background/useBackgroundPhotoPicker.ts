@@ -1,6 +1,8 @@
+import { noop } from 'es-toolkit';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useTranslation } from 'react-i18next';
 
+import { isTruncatedImage } from '../../../cutout/truncatedImage';
 import { useStoreBackgroundPhoto } from '../../../queries/useBoardMutations';
 import { EXPORT_EDGE_PX } from '../../../rendering/renderBoardImage';
 import { useServices } from '../../../services/useServices';
@@ -16,12 +18,14 @@ export function useBackgroundPhotoPicker(onStored: (photoPath: string) => void) 
   const storeBackgroundPhoto = useStoreBackgroundPhoto();
 
   async function storePhoto(sourceUri: string): Promise<void> {
+    if (isTruncatedImage(await files.readBytes(sourceUri)))
+      return showError(t('style.photo.unreadable'));
     const result = await photoNormalizer.normalizePhoto(sourceUri, EXPORT_EDGE_PX);
     if (result.status === 'unreadable') return showError(t('style.photo.unreadable'));
     try {
       onStored(await storeBackgroundPhoto.mutateAsync(result.photo.uri));
     } finally {
-      await files.deleteFile(result.photo.uri);
+      await files.deleteFile(result.photo.uri).catch(noop);
     }
   }
 

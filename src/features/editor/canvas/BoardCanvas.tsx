@@ -14,7 +14,7 @@ import type { BoardValues } from './boardValues';
 import { drawBoardShadow, drawGuides, drawSelectionFrame } from './drawOverlays';
 import type { PlacementItem } from './sceneItems';
 import { useBoardLayers } from './useBoardLayers';
-import type { Selection } from './useSelection';
+import type { Selection } from './useSelectionFrame';
 
 /** How far the selection frame may extend past the clip rectangle. */
 const SELECTION_OVERHANG = spacing.sm;

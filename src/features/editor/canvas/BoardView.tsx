@@ -11,7 +11,7 @@ import { BoardCanvas } from './BoardCanvas';
 import type { BoardValues } from './boardValues';
 import { PlacementElements } from './PlacementElements';
 import { SelectionHandles } from './SelectionHandles';
-import { useSelection } from './useSelection';
+import { useSelectionFrame } from './useSelectionFrame';
 
 interface BoardViewProps {
   store: EditorStore;
@@ -28,7 +28,7 @@ interface BoardViewProps {
 export const BoardView = memo(function BoardView(props: BoardViewProps) {
   const { store, values, loader, layout, viewport, isInteractive } = props;
   const { boardSize, stage } = layout;
-  const selection = useSelection(values, boardSize);
+  const selection = useSelectionFrame(values, boardSize);
   const gesture = useBoardGesture(
     values,
     layout,

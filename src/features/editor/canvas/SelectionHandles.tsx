@@ -10,7 +10,7 @@ import { getHandlePosition, HANDLES, type Handle } from '../../../domain/selecti
 import type { Rect } from '../../../domain/viewport';
 import { radii, shadows } from '../../../ui/theme';
 import { MARK_COLORS } from './drawOverlays';
-import type { Selection } from './useSelection';
+import type { Selection } from './useSelectionFrame';
 
 const BADGE_SIZE = 32;
 

@@ -4,7 +4,7 @@ import type { SceneItem } from '../../../rendering/drawBoard';
 import type { StyledSticker } from '../../../rendering/styledSticker';
 
 /** Where a sticker is when it has been peeled off completely. */
-const PEEL = { lift: 3, rotationDegrees: 14, offsetX: 0.02, offsetY: -0.04 };
+const EXIT_TRANSITION = { lift: 3, rotationDegrees: 14, offsetX: 0.02, offsetY: -0.04 };
 
 /** The placements of a board with their images. */
 export interface PlacedStickers {
@@ -39,17 +39,21 @@ export function hasLayoutChanged(previous: Placement[], current: Placement[]): b
 }
 
 /** `fraction` is 0 on the board and 1 when gone. With `isMotionReduced`, the item only fades. */
-function peelItem(item: PlacementItem, fraction: number, isMotionReduced: boolean): PlacementItem {
+function applyExitTransition(
+  item: PlacementItem,
+  fraction: number,
+  isMotionReduced: boolean,
+): PlacementItem {
   'worklet';
   if (isMotionReduced) return { ...item, opacity: 1 - fraction };
   const { x, y, scale, rotation } = item.transform;
   const transform = {
-    x: x + PEEL.offsetX * fraction,
-    y: y + PEEL.offsetY * fraction,
+    x: x + EXIT_TRANSITION.offsetX * fraction,
+    y: y + EXIT_TRANSITION.offsetY * fraction,
     scale,
-    rotation: rotation + PEEL.rotationDegrees * fraction,
+    rotation: rotation + EXIT_TRANSITION.rotationDegrees * fraction,
   };
-  return { ...item, transform, opacity: 1 - fraction ** 2, lift: PEEL.lift * fraction };
+  return { ...item, transform, opacity: 1 - fraction ** 2, lift: EXIT_TRANSITION.lift * fraction };
 }
 
 function listItems({ placements, stickers }: PlacedStickers): PlacementItem[] {
@@ -78,11 +82,12 @@ export function computeSceneItems(
   const items = endItems.map((item) => {
     const startTransform = unmatchedItems.get(item.id)?.transform;
     if (!startTransform || (isMotionReduced && !isSameTransform(startTransform, item.transform))) {
-      return peelItem(item, 1 - progress, isMotionReduced);
+      return applyExitTransition(item, 1 - progress, isMotionReduced);
     }
     unmatchedItems.delete(item.id);
     return { ...item, transform: interpolateTransform(startTransform, item.transform, progress) };
   });
-  for (const item of unmatchedItems.values()) items.push(peelItem(item, progress, isMotionReduced));
+  for (const item of unmatchedItems.values())
+    items.push(applyExitTransition(item, progress, isMotionReduced));
   return items;
 }

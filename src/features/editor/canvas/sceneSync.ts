@@ -7,10 +7,10 @@ import type { Size } from '../../../domain/placementGeometry';
 import type { SizedPlacement } from '../../../domain/selectionFrame';
 import { MIN_ZOOM, projectToBoard } from '../../../domain/viewport';
 import type { SceneLoader } from '../../../rendering/sceneLoader';
+import { CROSS_FADE, TRANSITION } from '../../../ui/motion';
 import type { Framing } from '../editorLayout';
 import { selectContent, type EditorState, type EditorStore } from '../state/editorStore';
 import type { BoardValues } from './boardValues';
-import { CROSS_FADE, TRANSITION } from './motion';
 import { hasLayoutChanged } from './sceneItems';
 
 function showPlacements(

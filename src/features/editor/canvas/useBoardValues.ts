@@ -7,10 +7,10 @@ import type { Size } from '../../../domain/placementGeometry';
 import { useRenderGate } from '../../../queries/useRenderGate';
 import { SceneLoader } from '../../../rendering/sceneLoader';
 import { useServices } from '../../../services/useServices';
+import { CROSS_FADE, TRANSITION } from '../../../ui/motion';
 import type { Framing } from '../editorLayout';
 import type { EditorStore } from '../state/editorStore';
 import { createBoardValues, type BoardValues } from './boardValues';
-import { CROSS_FADE, TRANSITION } from './motion';
 import { requestScenes, syncPlacements, syncScene } from './sceneSync';
 
 function animateFraming(values: BoardValues, { viewport, clipRect }: Framing): void {

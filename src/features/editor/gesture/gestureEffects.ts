@@ -5,8 +5,8 @@ import type { PlacementTransform } from '../../../domain/placement';
 import { hasNewGuide } from '../../../domain/snapping';
 import type { Viewport } from '../../../domain/viewport';
 import { playHaptic } from '../../../ui/haptics';
+import { DROP_SPRING, LIFT, SHAKE_DISTANCE_PT, SHAKE_STEP } from '../../../ui/motion';
 import type { BoardValues } from '../canvas/boardValues';
-import { DROP_SPRING, LIFT, SHAKE_DISTANCE_PT, SHAKE_STEP } from '../canvas/motion';
 import type { BoardGesture } from './boardGesture';
 
 /** Called on the JavaScript thread, after the UI thread has shown the result. */

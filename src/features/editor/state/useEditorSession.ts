@@ -1,12 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { keyBy } from 'es-toolkit';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import type { SavedBoard } from '../../../domain/savedBoard';
 import type { Sticker } from '../../../domain/sticker';
 import { useSaveBoardContent } from '../../../queries/useBoardMutations';
 import { useRenderGate } from '../../../queries/useRenderGate';
+import { useAppStateListener } from '../../../ui/useAppStateListener';
 import { useErrorToast } from '../../../ui/useErrorToast';
 import { Autosave } from './autosave';
 import { createEditorStore } from './editorStore';
@@ -35,12 +35,9 @@ export function useEditorSession(board: SavedBoard, stickers: Sticker[]) {
   useEffect(() => autosave.start(), [autosave]);
   // The editor loses focus on leaving, and when a link or an incoming file covers it.
   useFocusEffect(useCallback(() => () => void autosave.flush(), [autosave]));
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') void autosave.flush();
-    });
-    return () => subscription.remove();
-  }, [autosave]);
+  useAppStateListener((appState) => {
+    if (appState !== 'active') void autosave.flush();
+  });
 
   return { store, autosave };
 }

@@ -35,7 +35,9 @@ export function UnsavedChangesGuard({ draft }: { draft: DetailsDraft }) {
         message={t('library.detail.discard.message')}
         confirmLabel={t('library.detail.discard.confirm')}
         cancelLabel={t('library.detail.discard.cancel')}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+        onConfirm={() =>
+          blockedAction && navigation.isFocused() && navigation.dispatch(blockedAction)
+        }
         onCancel={() => setBlockedAction(null)}
       />
     </>

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import {
@@ -11,6 +10,7 @@ import {
 } from '../../../domain/sticker';
 import { truncateCharacters } from '../../../domain/text';
 import { useUpdateStickerDetails } from '../../../queries/useStickerMutations';
+import { useAppStateListener } from '../../../ui/useAppStateListener';
 
 const AUTOSAVE_DELAY_MS = 500;
 
@@ -60,10 +60,7 @@ export function useDetailsDraft(sticker: Sticker): DetailsDraft {
   }, [edits, saveDetails]);
 
   // Saving on return to the foreground too retries a failed write after the user frees up space.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => void saveDetails());
-    return () => subscription.remove();
-  }, [saveDetails]);
+  useAppStateListener(() => void saveDetails());
 
   function getStatus(): DetailsDraft['status'] {
     if (edits === null) return 'unedited';

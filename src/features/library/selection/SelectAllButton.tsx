@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Sticker } from '../../../domain/sticker';
 import { TextButton } from '../../../ui/TextButton';
-import type { Selection } from './useSelection';
+import type { Selection } from './useStickerSelection';
 
 interface SelectAllButtonProps {
   selection: Selection;

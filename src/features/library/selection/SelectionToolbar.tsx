@@ -13,7 +13,7 @@ import { ToolbarButton } from '../../../ui/ToolbarButton';
 import { AddToBoardSheet } from '../AddToBoardSheet';
 import { DeleteStickersSheet } from '../DeleteStickersSheet';
 import { BulkTagSheet } from './BulkTagSheet';
-import type { Selection } from './useSelection';
+import type { Selection } from './useStickerSelection';
 
 interface SelectionToolbarProps {
   selection: Selection;
@@ -58,20 +58,20 @@ export function SelectionToolbar({ selection, libraryStickers }: SelectionToolba
       <DeleteStickersSheet
         stickers={stickersToDelete}
         onClose={() => setStickersToDelete([])}
-        onDeleted={selection.end}
+        onDeleted={selection.endSelection}
       />
       <BulkTagSheet
         isOpen={openSheet === 'tag'}
         stickers={selection.stickers}
         libraryStickers={libraryStickers}
         onClose={closeSheet}
-        onTagged={selection.end}
+        onTagged={selection.endSelection}
       />
       <AddToBoardSheet
         isOpen={openSheet === 'addToBoard'}
         stickerIds={selection.stickerIds}
         onClose={closeSheet}
-        onAdded={selection.end}
+        onAdded={selection.endSelection}
       />
     </>
   );

@@ -16,7 +16,10 @@ export interface Selection {
 }
 
 /** Returns the selected placement as it is in the current frame. */
-export function useSelection(values: BoardValues, boardSize: Size): DerivedValue<Selection | null> {
+export function useSelectionFrame(
+  values: BoardValues,
+  boardSize: Size,
+): DerivedValue<Selection | null> {
   const { placements, selectedId, gesture, viewport, lift, styleFocus, transitionProgress } =
     values;
   return useDerivedValue(() => {

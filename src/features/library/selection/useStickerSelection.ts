@@ -13,8 +13,8 @@ export interface Selection {
   /** Includes selected stickers that the current search hides. */
   stickers: Sticker[];
   stickerIds: string[];
-  start: () => void;
-  end: () => void;
+  startSelection: () => void;
+  endSelection: () => void;
   /** Also starts selecting. */
   toggleSticker: (sticker: Sticker) => void;
   addIds: (stickerIds: string[]) => void;
@@ -22,11 +22,11 @@ export interface Selection {
 }
 
 /** The Library's multi-select mode. It hides the tab bar, and Android's back button ends it. */
-export function useSelection(libraryStickers: Sticker[]): Selection {
+export function useStickerSelection(libraryStickers: Sticker[]): Selection {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
   const [chosenIds, setChosenIds] = useState<string[] | null>(null);
   const isActive = chosenIds !== null;
-  const end = () => setChosenIds(null);
+  const endSelection = () => setChosenIds(null);
 
   const selected = useMemo(() => {
     const idSet = new Set(chosenIds);
@@ -34,7 +34,7 @@ export function useSelection(libraryStickers: Sticker[]): Selection {
     return { stickers, stickerIds: stickers.map(({ id }) => id) };
   }, [libraryStickers, chosenIds]);
 
-  useBackButton(isActive, end);
+  useBackButton(isActive, endSelection);
   useLayoutEffect(() => {
     if (!isActive) return;
     navigation.setOptions({ tabBarStyle: { display: 'none' } });
@@ -44,8 +44,8 @@ export function useSelection(libraryStickers: Sticker[]): Selection {
   return {
     ...selected,
     isActive,
-    start: () => setChosenIds([]),
-    end,
+    startSelection: () => setChosenIds([]),
+    endSelection,
     toggleSticker: ({ id }) => {
       playHaptic('selection');
       setChosenIds((ids) => xor(ids ?? [], [id]));

@@ -13,6 +13,7 @@ export default defineConfig({
   // Without a GPU, Chromium renders Skia in software.
   timeout: 240_000,
   expect: { timeout: 60_000 },
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL,

@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../src/App';
 import { createFakeServices, type FakeServices } from './createFakeServices';
@@ -29,7 +29,8 @@ async function launchApp(services: FakeServices): Promise<void> {
 
 /** Waits for the enabled control with this role and label, then presses it. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  // `userEvent.press` holds the control in real time, which a slow render turns into a long press.
+  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {

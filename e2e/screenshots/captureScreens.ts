@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { LaunchRequest } from '../../dev/startPreview';
 import { createI18n } from '../../src/i18n/createI18n';
-import { test } from '../support/fixtures';
+import { auditControls } from '../support/auditControls';
+import { expect, test } from '../support/fixtures';
 import type { PreviewApp } from '../support/PreviewApp';
 
 const ANIMATION_DURATION_MS = 600;
@@ -14,7 +15,7 @@ interface ScreenScript {
   page: Page;
   /** Translates into the language of this run, for finding controls by label. */
   t: ReturnType<typeof createI18n>['t'];
-  /** Saves the current state in light and dark. */
+  /** Saves the current state in light and dark, and audits its controls. */
   capture: (screenName: string) => Promise<void>;
 }
 
@@ -52,4 +53,5 @@ async function saveScreenshots(page: Page, variant: string, screenName: string):
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: `screenshots/${variant}-${colorScheme}/${screenName}.png` });
   }
+  expect.soft(await auditControls(page), screenName).toEqual([]);
 }

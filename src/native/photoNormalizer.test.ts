@@ -26,7 +26,7 @@ test('the photo is written to the cache within the size limit', async () => {
   expect(result).toEqual({ status: 'normalized', photo });
   expect(nativeModule.normalizePhoto.mock.lastCall).toEqual([
     PHOTO_URI,
-    expect.stringMatching(/^file:\/\/\/app\/cache\/photo-[\w-]+$/),
+    expect.stringMatching(/^file:\/\/\/app\/cache\/temporary\/photo-[\w-]+$/),
     4096,
   ]);
 });

@@ -22,7 +22,7 @@ test('the result names the mask file that the engine wrote', async () => {
   const result = await platformSegmenter.segmentSubjects(PHOTO_URI);
 
   const maskUri = nativeModule.writeSubjectMask.mock.lastCall?.[1];
-  expect(maskUri).toMatch(/^file:\/\/\/app\/cache\/mask-.+\.png$/);
+  expect(maskUri).toMatch(/^file:\/\/\/app\/cache\/temporary\/mask-.+\.png$/);
   expect(result).toEqual({ status: 'segmented', maskUri });
 });
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PNG } from 'pngjs';
 
 import { openBoard } from '../editorHelpers';
@@ -70,4 +70,14 @@ test('an export that failed on full storage succeeds when tried again', async ()
   await pressButton('Try again');
 
   expect(await screen.findByRole('button', { name: 'Share', disabled: false })).toBeOnTheScreen();
+});
+
+test('a double tap on Close leaves only Export', async () => {
+  await openEditor();
+  await pressButton('Export');
+  const closeButton = await screen.findByRole('button', { name: 'Close' });
+
+  await act(() => Promise.all([fireEvent.press(closeButton), fireEvent.press(closeButton)]));
+
+  expect(await screen.findByRole('button', { name: 'Add sticker' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { AppState } from 'react-native';
 
+import { setAppState } from '../../../test/appState';
 import {
   fireTouches,
   getPlacementElement,
@@ -124,15 +124,21 @@ describe('saving', () => {
     expectDaisyValue(/^70% across, 20% down/);
   });
 
+  test('Export saves at once', async () => {
+    const { readPlacements } = await renderEditor();
+    await performGesture([CENTER], [TARGET]);
+
+    await pressButton('Export');
+
+    await screen.findByRole('heading', { name: 'Export' });
+    expect((await readPlacements())[0].x).toBeCloseTo(0.7);
+  });
+
   test('moving to the background saves at once', async () => {
     const { readPlacements } = await renderEditor();
     await performGesture([CENTER], [TARGET]);
 
-    await act(async () => {
-      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-        listener('background');
-      }
-    });
+    await setAppState('background');
 
     expect(await readPlacements()).toMatchObject([{ x: expect.closeTo(0.7) }]);
   });
@@ -158,6 +164,24 @@ test("Android's back button clears the selection before it leaves", async () => 
 
   expect(getPlacementElement('Daisy')).not.toBeSelected();
   expect(services.backButton.pressButton()).toBe(false);
+});
+
+test('leaving the editor clears its history', async () => {
+  await renderEditor();
+  await performAccessibilityAction('Daisy', 'moveRight');
+
+  await pressButton('Back');
+  await openBoard('Spring');
+
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});
+
+test('the zoom label toggles from fit to 2×', async () => {
+  await renderEditor();
+
+  await pressButton('Zoom 100%, zoom in');
+
+  expect(await screen.findByRole('button', { name: 'Zoom 200%, fit to screen' })).toBeOnTheScreen();
 });
 
 test('Auto-arrange is one undo step', async () => {

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { setAppState } from '../../../test/appState';
 import { enterText, openLibrary, openStickerDetail } from '../../../test/libraryHelpers';
 import { openTab, pressButton, pressControl, relaunchApp } from '../../../test/renderApp';
 import type { CollectionSeed } from '../../../test/seedCollection';
@@ -80,10 +80,7 @@ describe('autosave', () => {
     const { readFox } = await openFox();
     await fireEvent.changeText(screen.getByLabelText('Name'), 'Red fox');
 
-    await act(async () => {
-      const { calls } = jest.mocked(AppState.addEventListener).mock;
-      for (const [, listener] of calls) listener('background');
-    });
+    await setAppState('background');
 
     expect((await readFox())?.name).toBe('Red fox');
   });

@@ -75,6 +75,20 @@ describe('content', () => {
     expect(services.widget.content).toMatchObject({ kind: 'board', title: 'Spring' });
   });
 
+  test('follows the deletion of a sticker on its board', async () => {
+    const { services } = await launchWithWidget();
+    const previousContent = services.widget.content;
+    await openTab('Library');
+    await pressButton('Daisy');
+
+    await pressButton(/^Delete/);
+    await screen.findByText('Delete this sticker?');
+    await pressButton('Delete sticker');
+
+    await waitFor(() => expect(services.widget.content).not.toEqual(previousContent));
+    expect(services.widget.content).toMatchObject({ kind: 'board', title: 'Spring' });
+  });
+
   test('follows a rename of its board', async () => {
     const { services } = await launchWithWidget();
     await pressButton('More for Spring');

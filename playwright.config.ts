@@ -4,8 +4,9 @@ import which from 'which';
 const TEST_PORT = 8091;
 
 /** `PREVIEW_URL` points the tests at a running `npm run dev` instead of a server of their own. */
-const { PREVIEW_URL, CHROMIUM_PATH } = process.env;
-const baseURL = PREVIEW_URL ?? `http://localhost:${TEST_PORT}`;
+const previewUrl = process.env.PREVIEW_URL as string | undefined;
+const chromiumPath = process.env.CHROMIUM_PATH as string | undefined;
+const baseURL = previewUrl ?? `http://localhost:${TEST_PORT}`;
 
 export default defineConfig({
   workers: 1,
@@ -22,7 +23,7 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-US',
     launchOptions: {
-      executablePath: CHROMIUM_PATH ?? which.sync('chromium'),
+      executablePath: chromiumPath ?? which.sync('chromium'),
       args: ['--enable-unsafe-swiftshader', '--disable-background-networking'],
     },
   },
@@ -36,7 +37,7 @@ export default defineConfig({
     },
     { name: 'bench', testDir: 'bench', testMatch: '*.browser.ts', timeout: 900_000 },
   ],
-  webServer: PREVIEW_URL
+  webServer: previewUrl
     ? undefined
     : {
         command: `npm run dev -- --port ${TEST_PORT}`,

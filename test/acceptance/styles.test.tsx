@@ -9,7 +9,10 @@ import { readSample } from '../samples';
 // The filter previews take seconds each on CanvasKit's CPU backend.
 jest.setTimeout(300_000);
 
-async function openEditor({ isPro = false, placement = {} as Partial<Placement> } = {}) {
+async function openEditor({
+  isPro,
+  placement,
+}: { isPro?: boolean; placement?: Partial<Placement> } = {}) {
   const { services, storage, boards } = await renderApp({
     isPro,
     stickers: [{ name: 'Daisy' }],

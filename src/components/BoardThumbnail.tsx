@@ -28,6 +28,8 @@ export function BoardThumbnail({ board, style, borderRadius = radii.card }: Boar
           recyclingKey={board.id}
           alt=""
           cachePolicy="memory"
+          // A replaced snapshot is deleted, so loading cannot wait until the screen is visible.
+          loading="eager"
           transition={150}
           style={[styles.image, { borderRadius }]}
         />

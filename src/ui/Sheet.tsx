@@ -85,11 +85,13 @@ function SheetLayer(latestProps: SheetProps) {
   }, [isOpen]);
 
   const header = title !== undefined && (
-    <View style={styles.header}>
-      <Text role="heading" variant="heading" style={styles.title}>
-        {title}
-      </Text>
-      <TextButton label={t(`common.${closeAction}`)} variant="button" onPress={onClose} />
+    <View style={styles.headerBackground}>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        <TextButton label={t(`common.${closeAction}`)} variant="button" onPress={onClose} />
+      </View>
     </View>
   );
   return (
@@ -134,6 +136,7 @@ function SheetLayer(latestProps: SheetProps) {
         {height === undefined ? (
           <BottomSheetScrollView
             keyboardShouldPersistTaps="handled"
+            stickyHeaderIndices={header ? [0] : undefined}
             onContentSizeChange={(_width: number, contentHeight: number) =>
               onHeightChange?.(Math.min(contentHeight + HANDLE_HEIGHT, maxHeight))
             }
@@ -180,6 +183,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handleBar: { width: 36, height: 5, borderRadius: radii.capsule, backgroundColor: colors.border },
+  headerBackground: {
+    borderTopLeftRadius: radii.tile,
+    borderTopRightRadius: radii.tile,
+    backgroundColor: colors.background,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

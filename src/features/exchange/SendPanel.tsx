@@ -1,21 +1,15 @@
 import { Image } from 'expo-image';
-import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import envelope from '../../../assets/illustrations/exchange-envelope.png';
 import { useSettings } from '../../queries/useSettings';
-import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 
-interface SendPanelProps {
-  selectedCount: number;
-  isSending: boolean;
-  onSend: () => void;
-}
-
-export function SendPanel({ selectedCount, isSending, onSend }: SendPanelProps) {
+/** The introduction above the grid. `children` follow its text. */
+export function SendPanel({ children }: { children?: ReactNode }) {
   const { t } = useTranslation();
   const { exchangeIncludesDetails } = useSettings();
   return (
@@ -26,17 +20,7 @@ export function SendPanel({ selectedCount, isSending, onSend }: SendPanelProps) 
         <Text variant="footnote" color="textSecondary">
           {t(exchangeIncludesDetails ? 'exchange.sendsDetails' : 'exchange.sendsNameOnly')}
         </Text>
-        <Button
-          isCompact
-          icon={PaperPlaneTiltIcon}
-          label={
-            selectedCount > 0 ? t('exchange.sendCount', { selectedCount }) : t('exchange.send')
-          }
-          isDisabled={selectedCount === 0}
-          isBusy={isSending}
-          onPress={onSend}
-          style={styles.button}
-        />
+        {children}
       </View>
     </View>
   );
@@ -52,5 +36,4 @@ const styles = StyleSheet.create({
   },
   illustration: { width: '50%', aspectRatio: 1.06 },
   texts: { flex: 1, gap: 6 },
-  button: { marginTop: spacing.xs },
 });

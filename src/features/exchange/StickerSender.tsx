@@ -1,8 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { compact, xor } from 'es-toolkit';
+import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { NoSearchResults } from '../../components/NoSearchResults';
 import { StickerGrid, type StickerGridHandle } from '../../components/StickerGrid';
@@ -10,8 +11,9 @@ import { StickerSearchBar } from '../../components/StickerSearchBar';
 import { useStickerSearch } from '../../components/useStickerSearch';
 import { MAX_EXCHANGE_STICKER_COUNT } from '../../domain/exchangePackage';
 import type { Sticker } from '../../domain/sticker';
+import { Button } from '../../ui/Button';
 import { playHaptic } from '../../ui/haptics';
-import { SHORT_WINDOW_HEIGHT } from '../../ui/theme';
+import { MIN_TARGET_SIZE, shadows, spacing, SHORT_WINDOW_HEIGHT } from '../../ui/theme';
 import { useBackButton } from '../../ui/useBackButton';
 import { useTabBarClearance } from '../../ui/useBottomInset';
 import { useErrorToast } from '../../ui/useErrorToast';
@@ -54,12 +56,21 @@ export function StickerSender({ stickers }: { stickers: Sticker[] }) {
 
   const isPanelFixed = height / fontScale >= SHORT_WINDOW_HEIGHT;
   const isSearchable = stickers.length >= MIN_SEARCHABLE_STICKER_COUNT || search.isFiltering;
-  const panel = (
-    <SendPanel selectedCount={selectedIds.length} isSending={isSending} onSend={sendStickers} />
+  const selectedCount = selectedIds.length;
+  const sendButton = (
+    <Button
+      isCompact
+      icon={PaperPlaneTiltIcon}
+      label={selectedCount > 0 ? t('exchange.sendCount', { selectedCount }) : t('exchange.send')}
+      isDisabled={selectedCount === 0}
+      isBusy={isSending}
+      onPress={sendStickers}
+      style={isPanelFixed ? styles.panelButton : [styles.floatingButton, { bottom: paddingBottom }]}
+    />
   );
   return (
     <>
-      {isPanelFixed && panel}
+      {isPanelFixed && <SendPanel>{sendButton}</SendPanel>}
       <StickerGrid
         ref={gridRef}
         stickers={search.results}
@@ -67,16 +78,22 @@ export function StickerSender({ stickers }: { stickers: Sticker[] }) {
         selectedIds={selectedIds}
         selectionMark="ordinal"
         onPressSticker={toggleSticker}
-        paddingBottom={paddingBottom}
+        paddingBottom={isPanelFixed ? paddingBottom : paddingBottom + MIN_TARGET_SIZE}
         emptyState={<NoSearchResults search={search} />}
         header={
           <>
-            {!isPanelFixed && panel}
-            <SendOptions selectedCount={selectedIds.length} />
+            {!isPanelFixed && <SendPanel />}
+            <SendOptions selectedCount={selectedCount} />
             {isSearchable && <StickerSearchBar search={search} />}
           </>
         }
       />
+      {!isPanelFixed && selectedCount > 0 && sendButton}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  panelButton: { marginTop: spacing.xs },
+  floatingButton: { position: 'absolute', alignSelf: 'center', boxShadow: shadows.card },
+});

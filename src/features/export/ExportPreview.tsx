@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BoardThumbnail } from '../../components/BoardThumbnail';
-import { ASPECT_RATIOS, type Board } from '../../domain/board';
+import { ASPECT_RATIOS } from '../../domain/board';
+import type { BoardSummary } from '../../domain/savedBoard';
 import { getBoardPixelSize } from '../../rendering/backgroundImage';
 import { EXPORT_EDGE_PX } from '../../rendering/renderBoardImage';
 import { ProgressBar } from '../../ui/ProgressBar';
@@ -15,7 +16,7 @@ import { createThemedStyles } from '../../ui/useTheme';
 const CORNER_RADIUS = 6;
 
 interface ExportPreviewProps {
-  board: Board;
+  board: BoardSummary;
   /** The snapshot stands in until this is defined. */
   fileUri: string | undefined;
   /** 0 to 1 while rendering; null otherwise. */
@@ -27,11 +28,12 @@ export function ExportPreview({ board, fileUri, progress }: ExportPreviewProps) 
   const styles = useStyles();
   const [area, setArea] = useState({ width: 0, height: 0 });
   const width = Math.min(area.width, area.height * ASPECT_RATIOS[board.aspect]);
+  const placeholder = board.isSnapshotStale ? { ...board, snapshotPath: null } : board;
   return (
     <View style={styles.preview}>
       <View style={styles.area} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
         <View style={styles.frame}>
-          <BoardThumbnail board={board} borderRadius={CORNER_RADIUS} style={{ width }} />
+          <BoardThumbnail board={placeholder} borderRadius={CORNER_RADIUS} style={{ width }} />
           {fileUri !== undefined && (
             <Image
               source={fileUri}

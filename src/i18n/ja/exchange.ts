@@ -3,7 +3,7 @@ import type { exchange as english } from '../en/exchange';
 export const exchange: typeof english = {
   beta: 'ベータ',
   open: '開く',
-  headline: '近くの友だちと交換しよう',
+  headline: '友だちと交換しよう',
   sendsDetails: '名前・お店・メモと一緒にコピーを送ります。',
   sendsNameOnly: '名前だけを付けてコピーを送ります。',
   includeDetails: 'お店とメモも送る',
@@ -20,7 +20,7 @@ export const exchange: typeof english = {
   opening: '開いています…',
   received_one: '{{count}}枚届きました',
   received_other: '{{count}}枚届きました',
-  chooseHint: '受け取るものを選んでください。',
+  chooseHint: 'ほしいものを選びましょう。',
   accept: 'もらう',
   decline: '見送る',
   duplicate: 'ライブラリにあります',
@@ -37,7 +37,7 @@ export const exchange: typeof english = {
   added_other: '{{count}}枚追加しました',
   failure: {
     unreadable: {
-      title: 'この交換ファイルは読み込めません',
+      title: 'この交換ファイルは\n読み込めません',
       message: 'Sticker Boardを最新にして、もう一度送ってもらってください。',
     },
     tooLarge: {

@@ -57,9 +57,12 @@ async function runLaunchRequest(): Promise<void> {
     previewState.setState(INITIAL_STATE);
     await Promise.all([deleteDatabaseAsync(DATABASE_NAME), clearFiles()]);
   }
-  if (request.seed) {
-    await seedCollection(services, request.seed, (path) => fetchBytes(`/${path}`));
-    previewState.setState({ isSubscribed: request.seed.isPro ?? false });
+  const { seed } = request;
+  if (seed) {
+    await services.files.batchWrites((files) =>
+      seedCollection({ ...services, files }, seed, (path) => fetchBytes(`/${path}`)),
+    );
+    previewState.setState({ isSubscribed: seed.isPro ?? false });
   }
   previewState.setState(request.state ?? {});
 }

@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { del, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 
 import type { FileEntry, FileStore } from '../../src/services/fileStore';
 import { assertStorageAvailable, previewState } from '../previewState';
@@ -56,6 +56,16 @@ export class BrowserFileStore implements FileStore {
   async writeFile(uri: string, content: Uint8Array | string | Blob): Promise<void> {
     assertStorageAvailable();
     await set(uri, new Blob([content as BlobPart]));
+  }
+
+  /** Runs `operation` with a store that commits its writes together, which is many times faster. */
+  async batchWrites(operation: (files: FileStore) => Promise<unknown>): Promise<void> {
+    const entries: [string, Blob][] = [];
+    const files = new BrowserFileStore();
+    files.writeFile = async (uri, content) =>
+      void entries.push([uri, new Blob([content as BlobPart])]);
+    await operation(files);
+    await setMany(entries);
   }
 
   async copyFile(sourceUri: string, destinationUri: string): Promise<void> {

@@ -91,6 +91,8 @@ export function StickerGrid({ ref, ...props }: StickerGridProps) {
       ref={listRef}
       data={items}
       numColumns={COLUMN_COUNT}
+      // After a fast scroll, an unbounded pool keeps dozens of cells mounted off screen.
+      maxItemsInRecyclePool={COLUMN_COUNT * 2}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}

@@ -38,8 +38,10 @@ const DEFAULT_MAX_STICKER_BYTES = 160 * 2 ** 20;
 const MAX_BACKGROUND_BYTES = 32 * 2 ** 20;
 /** The rest of the limit holds shadows and recently replaced images, which undo needs again. */
 const SCENE_SHARE_OF_BYTES = 0.75;
-/** How long jobs run before the scene is published and the event loop gets a turn. */
+/** How long jobs run before the event loop gets a turn. */
 const TIME_SLICE_MS = 24;
+/** Each published scene redraws every placement, so a fixed interval would make loading quadratic. */
+const PUBLISH_INTERVAL_MS_PER_PLACEMENT = 5;
 /** The UI thread may draw the last scene for a few more frames after `clear`. */
 const DISPOSAL_DELAY_MS = 250;
 
@@ -69,8 +71,8 @@ function isSameScene(first: BoardScene, second: BoardScene): boolean {
 }
 
 /**
- * Renders the editor's images one at a time, always for the latest request, and publishes each
- * improvement as a new scene. `subscribe` and `getScene` fit `useSyncExternalStore`.
+ * Renders the editor's images one at a time, always for the latest request, and publishes the
+ * improvements as new scenes. `subscribe` and `getScene` fit `useSyncExternalStore`.
  */
 export class SceneLoader {
   private readonly images: SceneImages;
@@ -131,10 +133,17 @@ export class SceneLoader {
 
   private async runTasks(): Promise<void> {
     this.isRunning = true;
+    let unpublishedMs = 0;
     while (this.findNextTask() !== undefined) {
       await yieldToEventLoop();
+      const startTimeMs = performance.now();
       await this.runTimeSlice();
-      this.publishScene();
+      unpublishedMs += performance.now() - startTimeMs;
+      const intervalMs = PUBLISH_INTERVAL_MS_PER_PLACEMENT * (this.plan?.stickerJobs.size ?? 0);
+      if (unpublishedMs >= intervalMs || this.findNextTask() === undefined) {
+        this.publishScene();
+        unpublishedMs = 0;
+      }
     }
     this.isRunning = false;
     if (this.plan === null) this.clear();

@@ -41,7 +41,17 @@ export function parseSearchWords(query: string): string[] {
 
 /** Returns the matching stickers in the order of `index`. Words are literal substrings. */
 export function searchStickers(index: SearchEntry[], { words, tagKey }: SearchCriteria): Sticker[] {
-  let entries = tagKey === null ? index : index.filter(({ tagKeys }) => tagKeys.includes(tagKey));
-  for (const word of words) entries = entries.filter(({ text }) => text.includes(word));
-  return entries.map(({ sticker }) => sticker);
+  // This runs on each keystroke, so it makes one pass and calls no callback.
+  const matches: Sticker[] = [];
+  const entryCount = index.length;
+  const wordCount = words.length;
+  for (let entryIndex = 0; entryIndex < entryCount; entryIndex++) {
+    const { sticker, text, tagKeys } = index[entryIndex];
+    let isMatch = tagKey === null || tagKeys.includes(tagKey);
+    for (let wordIndex = 0; isMatch && wordIndex < wordCount; wordIndex++) {
+      isMatch = text.includes(words[wordIndex]);
+    }
+    if (isMatch) matches.push(sticker);
+  }
+  return matches;
 }

@@ -1,5 +1,3 @@
-import { memoize } from 'es-toolkit';
-
 import type { Sticker } from './sticker';
 import { foldTag } from './tags';
 import { foldText } from './textFolding';
@@ -22,13 +20,12 @@ export interface SearchCriteria {
 const entriesBySticker = new WeakMap<Sticker, SearchEntry>();
 
 export function createSearchIndex(stickers: Sticker[]): SearchEntry[] {
-  const getTagKey = memoize(foldTag);
   return stickers.map((sticker) => {
     const cachedEntry = entriesBySticker.get(sticker);
     if (cachedEntry) return cachedEntry;
     const { name, shop, memo, tags } = sticker;
     const text = foldText([name, shop, memo, ...tags].join('\n'));
-    const entry = { sticker, text, tagKeys: tags.map(getTagKey) };
+    const entry = { sticker, text, tagKeys: tags.map(foldTag) };
     entriesBySticker.set(sticker, entry);
     return entry;
   });

@@ -1,5 +1,3 @@
-import { memoize } from 'es-toolkit';
-
 import type { StickerDetails } from './sticker';
 import { foldTag } from './tags';
 
@@ -15,10 +13,9 @@ export interface Term {
 }
 
 function countTerms(texts: string[]): Term[] {
-  const getKey = memoize(foldTag);
   const termsByKey = new Map<string, Term>();
   for (const text of texts) {
-    const key = getKey(text);
+    const key = foldTag(text);
     const term = termsByKey.get(key);
     if (term) term.stickerCount++;
     else if (key !== '') termsByKey.set(key, { text: text.trim(), key, stickerCount: 1 });

@@ -1,11 +1,9 @@
-import { differenceBy, uniqBy } from 'es-toolkit';
+import { differenceBy, memoize, uniqBy } from 'es-toolkit';
 
 import { foldText } from './textFolding';
 
-/** Returns the key by which tags are compared. */
-export function foldTag(tag: string): string {
-  return foldText(tag.trim());
-}
+/** Returns the key by which tags are compared. It is memoised, because stickers share their tags. */
+export const foldTag: (tag: string) => string = memoize((tag: string) => foldText(tag.trim()));
 
 /** Trims `tags` and drops empty ones. Of tags that fold equally, the first spelling stays. */
 export function normalizeTags(tags: string[]): string[] {

@@ -1,6 +1,11 @@
+import { chunk } from 'es-toolkit';
+
 import type { Sticker } from '../domain/sticker';
 import { selectJsonRows } from './sql';
 import type { DatabaseReader, Transaction } from './transaction';
+
+/** One JSON parameter of several megabytes costs more per row than several smaller ones. */
+const UPSERT_BATCH_SIZE = 250;
 
 const SELECT_STICKERS = `
   SELECT json_object(
@@ -23,7 +28,11 @@ export function selectStickers(reader: DatabaseReader, stickerIds: string[]): Pr
 }
 
 /** Inserts `stickers`. Of a sticker that exists, only the details and `updatedAt` are replaced. */
-export function upsertStickers(transaction: Transaction, stickers: Sticker[]): Promise<void> {
+export async function upsertStickers(transaction: Transaction, stickers: Sticker[]): Promise<void> {
+  for (const batch of chunk(stickers, UPSERT_BATCH_SIZE)) await upsertBatch(transaction, batch);
+}
+
+function upsertBatch(transaction: Transaction, stickers: Sticker[]): Promise<void> {
   // SQLite's grammar requires a WHERE clause between SELECT and ON CONFLICT.
   return transaction.runStatement(
     `INSERT INTO stickers (

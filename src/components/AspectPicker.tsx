@@ -32,12 +32,12 @@ interface AspectPickerProps {
 
 export function AspectPicker({ value, onChange }: AspectPickerProps) {
   const { t } = useTranslation();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   return (
     <View role="radiogroup" style={styles.row}>
       {BOARD_ASPECTS.map((aspect) => {
         const { name, patternId, widthRatio } = ASPECT_OPTIONS[aspect];
-        const width = Math.round(window.width * widthRatio);
+        const width = Math.round(windowSize.width * widthRatio);
         const isSelected = aspect === value;
         return (
           <Touchable

@@ -71,10 +71,10 @@ function SheetLayer(latestProps: SheetProps) {
 
   const { t } = useTranslation();
   const styles = useStyles();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const topInset = useSafeAreaInsets().top + spacing.sm;
   const bottomInset = useBottomInset();
-  const maxHeight = props.maxHeight ?? window.height - topInset;
+  const maxHeight = props.maxHeight ?? windowSize.height - topInset;
   const sheetRef = useRef<BottomSheet>(null);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: withTiming(isOpen ? 1 : 0, TRANSITION) }));
 

@@ -47,11 +47,11 @@ export function BoardMenu({ board, anchor, onSelect, onClose }: BoardMenuProps) 
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const minTop = useSafeAreaInsets().top + spacing.lg;
   const contentHeight = anchor.height + spacing.xl + MENU_ITEMS.length * ITEM_HEIGHT;
-  const maxTop = window.height - useBottomInset() - contentHeight;
-  const isInLeftColumn = anchor.x + anchor.width / 2 < window.width / 2;
+  const maxTop = windowSize.height - useBottomInset() - contentHeight;
+  const isInLeftColumn = anchor.x + anchor.width / 2 < windowSize.width / 2;
   useBackButton(true, onClose);
 
   return (

@@ -12,19 +12,29 @@ import numpy as np
 from numpy.typing import NDArray
 
 from .assets import Assets
-from .distractors import draw_distractors, draw_hand, draw_slab
+from .distractors import draw_distractors, draw_hand
 from .images import FloatImage, fill_image
-from .layouts import draw_random_layout, draw_single_sticker, draw_sticker_sheet
+from .layouts import (
+    draw_close_up,
+    draw_crop,
+    draw_random_layout,
+    draw_single_sticker,
+    draw_sticker_sheet,
+    draw_stickers,
+)
 from .sampling import (
     sample_black,
     sample_boolean,
+    sample_border_color,
+    sample_hsv,
     sample_log_uniform,
     sample_point,
     sample_surface_color,
     sample_white,
 )
 from .scene import Scene
-from .stickers import create_sticker
+from .slabs import draw_laptop, draw_slab, draw_slab_corner
+from .stickers import compute_border_color, create_bordered_sticker, create_sticker
 from .surfaces import (
     create_fabric_surface,
     create_plain_surface,
@@ -71,17 +81,47 @@ def compose_general_scene(assets: Assets, recent_stickers: list[FloatImage]) -> 
 
 def compose_low_contrast_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Scene:
     """A white border on a white surface, or a black border on a black surface."""
-    sticker = create_sticker(assets, choice([sample_white, sample_black])())
-    opaque = (sticker[..., 3] > 0.5).astype(np.uint8)
-    border = opaque - cv2.erode(opaque, np.ones((3, 3)))
+    sticker = create_bordered_sticker(assets, choice([sample_white, sample_black])(), 0.25)
     # 0.955 is the mean gain that Scene.draw_sticker applies to the sticker.
-    color = np.array(cv2.mean(sticker, border)[:3], np.float32) * 0.955
+    color = compute_border_color(sticker) * 0.955
     color += choice([-1, -1, 1]) * uniform(0.005, 0.08) + np.random.normal(0, 0.008, 3)
     create_base = choice(
         [create_plain_surface] * 2 + [create_texture_surface, create_fabric_surface]
     )
     scene = Scene(assets, create_base(assets, color.clip(0.02, 1)).clip(0, 1))
     draw_single_sticker(scene, sticker, recent_stickers)
+    return scene
+
+
+def compose_pale_group_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Scene:
+    """Mostly white stickers on a pale surface, such as a silver lid or floor tiles."""
+    color = sample_hsv((0, 1), (0, 0.1), (0.55, 0.88))
+    create_base = choice([create_plain_surface] * 3 + [create_texture_surface])
+    scene = Scene(assets, create_base(assets, color).clip(0, 1))
+    draw_distractors(scene)
+    candidates = random.choices(recent_stickers, k=14)
+    candidates.sort(key=lambda sticker: -compute_border_color(sticker).min())
+    white_sticker = create_bordered_sticker(assets, sample_white(), 0.7)
+    draw_stickers(scene, [white_sticker, *candidates[: randint(0, 9)]])
+    return scene
+
+
+def compose_tight_crop_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Scene:
+    """A sticker whose border touches the frame."""
+    scene = Scene(assets, create_surface(assets))
+    sticker = create_bordered_sticker(assets, sample_border_color(), 0.75)
+    draw_close_up(scene, sticker, uniform(0.84, 1.02))
+    return scene
+
+
+def compose_laptop_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Scene:
+    """Stickers near the edges of a lid, as a whole photo or as the second pass's crop."""
+    scene = Scene(assets, create_surface(assets))
+    if sample_boolean(0.55):
+        draw_laptop(scene, random.choices(recent_stickers, k=randint(1, 7)))
+    else:
+        draw_slab_corner(scene)
+        draw_crop(scene, recent_stickers[-1], [])
     return scene
 
 
@@ -109,16 +149,18 @@ def compose_flat_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Sce
 def generate_samples(assets: Assets) -> Iterator[Sample]:
     """Yield samples without end. Recent stickers are reused to save CPU time."""
     recent_stickers: deque[FloatImage] = deque(maxlen=100)
-    composers = [
-        compose_general_scene,
-        compose_low_contrast_scene,
-        compose_sheet_scene,
-        compose_flat_scene,
-    ]
+    shares = {
+        compose_general_scene: 52,
+        compose_low_contrast_scene: 14,
+        compose_laptop_scene: 12,
+        compose_pale_group_scene: 8,
+        compose_tight_crop_scene: 6,
+        compose_sheet_scene: 5,
+        compose_flat_scene: 3,
+    }
     while True:
-        (compose_scene,) = random.choices(composers, [71, 20, 4, 5])
-        if compose_scene is not compose_low_contrast_scene or not recent_stickers:
-            recent_stickers.append(create_sticker(assets))
+        (compose_scene,) = random.choices(list(shares), list(shares.values()))
+        recent_stickers.append(create_sticker(assets))
         scene = compose_scene(assets, list(recent_stickers))
         pixels = cv2.convertScaleAbs(cv2.merge([scene.image, scene.mask]).clip(0), alpha=255)
         yield Sample(pixels, scene.is_photographed)

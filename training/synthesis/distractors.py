@@ -32,23 +32,6 @@ def draw_table_edge(scene: Scene) -> None:
     scene.draw_distractor(floor, depth, uniform(0, 4))
 
 
-def draw_slab(scene: Scene) -> None:
-    """A laptop lid, notebook or backing sheet; later stickers are placed on it."""
-    center = sample_point(choice([0.05, 0.25]))
-    width, height = uniform(220, 440), uniform(170, 380)
-    u, v = rotate_grid(center, gauss(0, choice([0.03, 0.4])))
-    depth = compute_box_depth(u, v, width, height, choice([1, uniform(4, 30)]))
-    grey = sample_hsv((0, 1), (0, 0.12), (0.2, 0.85))
-    color = choice([grey, grey, sample_black(), sample_white(), sample_surface_color()])
-    surface = create_plain_surface(scene.assets, color)
-    if sample_boolean(0.12):
-        surface = create_surface(scene.assets)
-    gain = np.exp(create_noise(3, 3) * uniform(0, 0.25))
-    gain *= 1 + uniform(-0.6, 0.4) * np.exp(-depth.clip(0) / uniform(1, 8))
-    scene.draw_distractor(scale_brightness(surface, gain), depth, uniform(0.5, 8))
-    scene.placement_center, scene.placement_radius = center, min(width, height) * 0.45
-
-
 def draw_keyboard(scene: Scene) -> None:
     u, v = rotate_grid(sample_point(0.45), choice([0, math.pi / 2]) + gauss(0, 0.15))
     pitch, row_count, column_count = uniform(16, 55), randint(4, 6), randint(9, 14)

@@ -14,11 +14,11 @@ from .scene import Scene
 from .surfaces import create_plain_surface
 
 
-def draw_close_up(scene: Scene, sticker: FloatImage) -> None:
-    """Draw one sticker that spans most of the frame on both axes, as in a cropped photo."""
+def draw_close_up(scene: Scene, sticker: FloatImage, frame_share: float) -> None:
+    """Draw one sticker that spans frame_share of the frame on both axes, as in a cropped photo."""
     size = np.array(sticker.shape[1::-1])
     scene.axis_scale = np.minimum(size.max() / size, 2) * np.random.uniform(0.92, 1, 2)
-    extent = SCENE_SIZE * choice([uniform(0.62, 0.85), uniform(0.85, 1.03)])
+    extent = SCENE_SIZE * frame_share
     if sticker[..., 3].mean() > 0.82:  # A rectangle would hide the whole surface.
         extent *= 0.88
     transform = scene.sample_transform(sticker, extent, sample_point(0.03), gauss(0, 4))
@@ -114,7 +114,7 @@ def draw_single_sticker(
         case "crop":
             draw_crop(scene, sticker, random.choices(recent_stickers, k=choice([0] * 6 + [1, 2])))
         case "close_up":
-            draw_close_up(scene, sticker)
+            draw_close_up(scene, sticker, uniform(0.62, 1.03))
         case _:
             draw_stickers(scene, [sticker])
 

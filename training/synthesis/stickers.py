@@ -1,6 +1,7 @@
 """Procedural stickers, as float32 RGBA images with premultiplied alpha."""
 
 import random
+from collections.abc import Callable
 from random import choice, randint, uniform
 
 import cv2
@@ -30,6 +31,7 @@ from .shapes import create_branched_mask, create_shape_mask
 from .textures import create_noise, crop_texture
 
 ARTWORK_EXTENT = 270
+MIN_AREA_PX = 5000
 
 
 def create_die_cut_sticker(
@@ -76,14 +78,7 @@ def create_thin_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
     return (ink if sample_boolean(0.25) else color), mask
 
 
-def create_geometric_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
-    shapes = ["circle", "oval", "hexagon", "rectangle", "polygon", "scalloped", "blob"]
-    (shape,) = random.choices(shapes, [22, 7, 22, 33, 5, 6, 5])
-    width = height = 330.0
-    if shape in ("oval", "rectangle") and sample_boolean(0.8):
-        width, height = random.sample([330.0, 330 * uniform(0.25, 0.9)], 2)
-    mask = create_shape_mask(width, height, shape)
-    depth = compute_distance(mask)
+def create_geometric_fill(assets: Assets) -> FloatImage:
     color = fill_image(sample_ink_color(), STICKER_SHAPE)
     fills = ["flat", "gradient", "regions", "texture", "pattern"]
     match random.choices(fills, [42, 10, 14, 12, 22])[0]:
@@ -97,17 +92,35 @@ def create_geometric_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
                 noise = create_noise(randint(1, 5), randint(2, 6), STICKER_SIZE)
                 color = blend_images(color, sample_ink_color(), noise * 60)
         case "texture":
-            color = crop_texture(
-                choice([assets.photos, assets.photos, assets.textures]), STICKER_SIZE
-            )
+            textures = choice([assets.photos, assets.photos, assets.textures])
+            color = crop_texture(textures, STICKER_SIZE)
+    return color
+
+
+def create_geometric_sticker(
+    assets: Assets, border_color: FloatImage | None = None
+) -> tuple[FloatImage, Mask]:
+    shapes = ["circle", "oval", "hexagon", "rectangle", "polygon", "scalloped", "blob"]
+    (shape,) = random.choices(shapes, [22, 7, 22, 33, 5, 6, 5])
+    width = height = 330.0
+    if shape in ("oval", "rectangle") and sample_boolean(0.8):
+        width, height = random.sample([330.0, 330 * uniform(0.25, 0.9)], 2)
+    mask = create_shape_mask(width, height, shape)
+    depth = compute_distance(mask)
+    if border_color is not None and sample_boolean(0.45):  # Artwork on unprinted paper.
+        color = fill_image(border_color, STICKER_SHAPE)
+    else:
+        color = create_geometric_fill(assets)
     artwork_scale = uniform(0.6, 0.95) if shape == "rectangle" else uniform(0.45, 0.8)
     color = composite_artwork(
         color, create_artwork(assets, width * artwork_scale, height * artwork_scale)
     )
     border_depths = sorted(sample_log_uniform(3, 26) for _ in range(choice([0, 1, 1, 2])))
     for border_depth in reversed(border_depths):
-        border_color = choice([sample_border_color, sample_ink_color])()
-        color = blend_images(color, border_color, border_depth - depth)
+        ring_color = choice([sample_border_color, sample_ink_color])()
+        color = blend_images(color, ring_color, border_depth - depth)
+    if border_color is not None:
+        color = blend_images(color, border_color, sample_log_uniform(3.5, 16) - depth)
     if shape in ("circle", "scalloped") and sample_boolean(0.5):
         color = draw_circular_text(assets, color, uniform(128, 158))
     if shape == "circle" and sample_boolean(0.04):
@@ -115,23 +128,11 @@ def create_geometric_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
     return color, mask
 
 
-def create_sticker(assets: Assets, border_color: FloatImage | None = None) -> FloatImage:
-    """Return a sticker cropped to its bounding box plus a 3 px transparent margin.
-
-    If border_color is given, the sticker is die-cut with a border of that colour.
-    """
-    factories = [
-        create_die_cut_sticker,
-        create_borderless_sticker,
-        create_thin_sticker,
-        create_geometric_sticker,
-    ]
-    mask = np.zeros((1, 1), np.uint8)
-    while mask.sum() < 5000:
-        if border_color is None:
-            color, mask = random.choices(factories, [32, 11, 21, 36])[0](assets)
-        else:
-            color, mask = create_die_cut_sticker(assets, border_color)
+def print_sticker(create_design: Callable[[], tuple[FloatImage, Mask]]) -> FloatImage:
+    """Return a design in the gamut of ink, cropped to its bounding box plus a 3 px margin."""
+    color, mask = create_design()
+    while mask.sum() < MIN_AREA_PX:
+        color, mask = create_design()
     left, top, width, height = cv2.boundingRect(mask)
     grey = cv2.cvtColor(cv2.cvtColor(color, cv2.COLOR_RGB2GRAY), cv2.COLOR_GRAY2RGB)
     saturation = 0 if sample_boolean(0.05) else uniform(0.65, 1)
@@ -141,3 +142,28 @@ def create_sticker(assets: Assets, border_color: FloatImage | None = None) -> Fl
     sticker = scale_brightness(color, mask)
     sticker = cv2.merge([sticker, mask.astype(np.float32)])[top : top + height, left : left + width]
     return cv2.copyMakeBorder(sticker, 3, 3, 3, 3, cv2.BORDER_CONSTANT)
+
+
+def create_sticker(assets: Assets) -> FloatImage:
+    factories: list[Callable[[Assets], tuple[FloatImage, Mask]]] = [
+        create_die_cut_sticker,
+        create_borderless_sticker,
+        create_thin_sticker,
+        create_geometric_sticker,
+    ]
+    return print_sticker(lambda: random.choices(factories, [34, 11, 19, 36])[0](assets))
+
+
+def create_bordered_sticker(
+    assets: Assets, border_color: FloatImage, geometric_share: float
+) -> FloatImage:
+    is_geometric = sample_boolean(geometric_share)
+    create_design = create_geometric_sticker if is_geometric else create_die_cut_sticker
+    return print_sticker(lambda: create_design(assets, border_color))
+
+
+def compute_border_color(sticker: FloatImage) -> FloatImage:
+    subsampled = np.ascontiguousarray(sticker[::2, ::2])
+    opaque = (subsampled[..., 3] > 0.5).astype(np.uint8)
+    border = opaque - cv2.erode(opaque, np.ones((3, 3)))
+    return np.array(cv2.mean(subsampled, border)[:3], np.float32)

@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import { Asset } from 'expo-asset';
 import { del, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 
-import type { FileEntry, FileStore } from '../../src/services/fileStore';
+import type { FileStore } from '../../src/services/fileStore';
 import { assertStorageAvailable, previewState } from '../previewState';
 
 const ROOT_URI = `${location.origin}/files`;
@@ -85,10 +86,14 @@ export class BrowserFileStore implements FileStore {
     await delMany((await this.listPaths(uri)).map((path) => `${uri}/${path}`));
   }
 
-  async listFiles(directoryUri: string): Promise<FileEntry[]> {
-    const names = (await this.listPaths(directoryUri)).filter((path) => !path.includes('/'));
-    const blobs = await getMany<Blob>(names.map((name) => `${directoryUri}/${name}`));
-    return names.map((name, index) => ({ name, sizeBytes: blobs[index]?.size ?? 0 }));
+  async listFileNames(directoryUri: string): Promise<string[]> {
+    return (await this.listPaths(directoryUri)).filter((path) => !path.includes('/'));
+  }
+
+  async getDirectorySize(directoryUri: string): Promise<number> {
+    const paths = await this.listPaths(directoryUri);
+    const blobs = await getMany<Blob | undefined>(paths.map((path) => `${directoryUri}/${path}`));
+    return sumBy(blobs, (blob) => blob?.size ?? 0);
   }
 
   /** Returns the relative paths of all files under `directoryUri`, at any depth. */

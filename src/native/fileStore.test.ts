@@ -64,17 +64,26 @@ test('deleteDirectory deletes nested files', async () => {
   expect(await fileStore.getFileSize(FILE_URI)).toBeNull();
 });
 
-test('listFiles omits subdirectories', async () => {
+test('listFileNames omits subdirectories', async () => {
   await fileStore.writeFile(FILE_URI, 'abc');
   await fileStore.writeFile('file:///app/documents/stickers/nested/b.png', 'b');
 
-  expect(await fileStore.listFiles('file:///app/documents/stickers')).toEqual([
-    { name: 'a.png', sizeBytes: 3 },
-  ]);
+  expect(await fileStore.listFileNames('file:///app/documents/stickers')).toEqual(['a.png']);
 });
 
-test('listFiles is empty for a missing directory', async () => {
-  expect(await fileStore.listFiles('file:///app/documents/missing')).toEqual([]);
+test('listFileNames is empty for a missing directory', async () => {
+  expect(await fileStore.listFileNames('file:///app/documents/missing')).toEqual([]);
+});
+
+test('getDirectorySize adds up the files', async () => {
+  await fileStore.writeFile(FILE_URI, 'abc');
+  await fileStore.writeFile('file:///app/documents/stickers/b.png', 'b');
+
+  expect(await fileStore.getDirectorySize('file:///app/documents/stickers')).toBe(4);
+});
+
+test('getDirectorySize is 0 for a missing directory', async () => {
+  expect(await fileStore.getDirectorySize('file:///app/documents/missing')).toBe(0);
 });
 
 test('getFileSize distinguishes an empty file from a missing one', async () => {

@@ -47,12 +47,18 @@ export const fileStore: FileStore = {
   deleteFile: (uri) => runAsPromise(() => deleteIfExists(new File(uri))),
   deleteDirectory: (uri) => runAsPromise(() => deleteIfExists(new Directory(uri))),
 
-  listFiles: (directoryUri) =>
+  listFileNames: (directoryUri) =>
     runAsPromise(() => {
       const directory = new Directory(directoryUri);
       if (!directory.exists) return [];
       const files = directory.list().filter((entry) => entry instanceof File);
-      return files.map((file) => ({ name: file.name, sizeBytes: file.size }));
+      return files.map(({ name }) => name);
+    }),
+
+  getDirectorySize: (directoryUri) =>
+    runAsPromise(() => {
+      const directory = new Directory(directoryUri);
+      return directory.exists ? (directory.size ?? 0) : 0;
     }),
 
   getFileSize: (uri) =>

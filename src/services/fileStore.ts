@@ -1,11 +1,6 @@
 /** The directory in the cache that the app empties at each launch. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
-export interface FileEntry {
-  name: string;
-  sizeBytes: number;
-}
-
 /**
  * File access by URI. Methods that write create missing parent directories, replace an existing
  * destination, are not atomic, and reject if the write fails.
@@ -28,8 +23,10 @@ export interface FileStore {
   deleteFile(uri: string): Promise<void>;
   /** Deletes recursively. Resolves also if the directory does not exist. */
   deleteDirectory(uri: string): Promise<void>;
-  /** Lists the files directly inside a directory; empty if it does not exist. */
-  listFiles(directoryUri: string): Promise<FileEntry[]>;
+  /** Returns the names of the files directly inside a directory; none if it does not exist. */
+  listFileNames(directoryUri: string): Promise<string[]>;
+  /** Returns the total size of a directory's files in bytes; 0 if it does not exist. */
+  getDirectorySize(directoryUri: string): Promise<number>;
   /** Returns the size in bytes, or null if the file does not exist. */
   getFileSize(uri: string): Promise<number | null>;
   /** Returns the lowercase hexadecimal digest, computed without reading the file into JavaScript. */

@@ -1,12 +1,8 @@
+import { sum } from 'es-toolkit';
+
 import type { FileStore } from '../services/fileStore';
 
 const IMAGE_DIRECTORIES = ['stickers', 'thumbnails', 'backgrounds', 'snapshots'] as const;
-
-interface ImageFile {
-  /** Relative to the document directory. */
-  path: string;
-  sizeBytes: number;
-}
 
 export function getStickerPaths(stickerId: string): { imagePath: string; thumbPath: string } {
   return { imagePath: `stickers/${stickerId}.png`, thumbPath: `thumbnails/${stickerId}.png` };
@@ -21,12 +17,18 @@ export function getBackgroundPhotoPath(fileId: string, sourceName: string): stri
   return `backgrounds/${fileId}.${sourceName.endsWith('.png') ? 'png' : 'jpg'}`;
 }
 
-export async function listImageFiles(files: FileStore): Promise<ImageFile[]> {
+/** Returns the path of every stored image, relative to the document directory. */
+export async function listStoredImagePaths(files: FileStore): Promise<string[]> {
   const listings = IMAGE_DIRECTORIES.map(async (directory) => {
-    const entries = await files.listFiles(files.getDocumentUri(directory));
-    return entries.map(({ name, sizeBytes }) => ({ path: `${directory}/${name}`, sizeBytes }));
+    const names = await files.listFileNames(files.getDocumentUri(directory));
+    return names.map((name) => `${directory}/${name}`);
   });
   return (await Promise.all(listings)).flat();
+}
+
+export async function getStoredImageBytes(files: FileStore): Promise<number> {
+  const uris = IMAGE_DIRECTORIES.map((directory) => files.getDocumentUri(directory));
+  return sum(await Promise.all(uris.map((uri) => files.getDirectorySize(uri))));
 }
 
 /** Deletes unreferenced files. Never rejects: a file that remains is removed at the next launch. */

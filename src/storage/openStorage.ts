@@ -2,7 +2,7 @@ import PQueue from 'p-queue';
 
 import type { Services } from '../services/services';
 import { selectEntitlement } from './entitlementRepository';
-import { listImageFiles } from './imageFiles';
+import { listStoredImagePaths } from './imageFiles';
 import { migrateDatabase, SCHEMA_VERSION } from './migrations';
 import { clearMissingSnapshots, deleteOrphanFiles } from './orphanFiles';
 import { selectSettings } from './settingsRepository';
@@ -38,7 +38,7 @@ async function openCollection(services: StorageServices): Promise<OpenStorageRes
   const schemaVersion = await selectNumber(database, 'PRAGMA user_version');
   if (schemaVersion > SCHEMA_VERSION) return { status: 'newerSchema' };
 
-  const imagePaths = (await listImageFiles(files)).map(({ path }) => path);
+  const imagePaths = await listStoredImagePaths(files);
   if (schemaVersion === 0 && imagePaths.length > 0) return { status: 'missingDatabase' };
 
   await database.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');

@@ -1,6 +1,4 @@
-import { sumBy } from 'es-toolkit';
-
-import { listImageFiles } from './imageFiles';
+import { getStoredImageBytes } from './imageFiles';
 import { selectNumber } from './sql';
 import type { Storage } from './storage';
 
@@ -9,6 +7,5 @@ export async function getStorageUsedBytes(storage: Storage): Promise<number> {
   const databaseBytes = await storage.read((reader) =>
     selectNumber(reader, 'SELECT page_count * page_size FROM pragma_page_count, pragma_page_size'),
   );
-  const imageFiles = await listImageFiles(storage.files);
-  return databaseBytes + sumBy(imageFiles, ({ sizeBytes }) => sizeBytes);
+  return databaseBytes + (await getStoredImageBytes(storage.files));
 }

@@ -1,7 +1,9 @@
+import { sumBy } from 'es-toolkit';
+
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
-import type { FileEntry, FileStore } from '../../src/services/fileStore';
+import type { FileStore } from '../../src/services/fileStore';
 
 /** An in-memory file system. */
 export class FakeFileStore implements FileStore {
@@ -57,13 +59,13 @@ export class FakeFileStore implements FileStore {
     for (const path of this.listPaths(uri)) this.contentByUri.delete(joinUri(uri, path));
   }
 
-  async listFiles(directoryUri: string): Promise<FileEntry[]> {
-    return this.listPaths(directoryUri)
-      .filter((path) => !path.includes('/'))
-      .map((name) => ({
-        name,
-        sizeBytes: this.contentByUri.get(joinUri(directoryUri, name))!.length,
-      }));
+  async listFileNames(directoryUri: string): Promise<string[]> {
+    return this.listPaths(directoryUri).filter((path) => !path.includes('/'));
+  }
+
+  async getDirectorySize(directoryUri: string): Promise<number> {
+    const uris = this.listPaths(directoryUri).map((path) => joinUri(directoryUri, path));
+    return sumBy(uris, (uri) => this.contentByUri.get(uri)!.length);
   }
 
   async getFileSize(uri: string): Promise<number | null> {

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 
+import { sumBy } from 'es-toolkit';
 import type * as ExpoFileSystem from 'expo-file-system';
 
 // An in-memory expo-file-system with the real path functions and the native modules' preconditions.
@@ -40,6 +41,10 @@ export class Directory {
 
   get exists() {
     return disk.directories.has(this.uri);
+  }
+
+  get size(): number {
+    return sumBy(this.list(), (entry) => entry.size);
   }
 
   create({ intermediates, idempotent }: ExpoFileSystem.DirectoryCreateOptions = {}) {

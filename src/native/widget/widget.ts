@@ -29,7 +29,7 @@ async function replaceContent(content: WidgetContent): Promise<void> {
   await fileStore.copyFile(sourceUri, imageUri);
   boardWidget.updateSnapshot(createProps(content, imageUri));
 
-  for (const { name } of await fileStore.listFiles(widgetsDirectory)) {
+  for (const name of await fileStore.listFileNames(widgetsDirectory)) {
     if (name !== imageName) await fileStore.deleteFile(Paths.join(widgetsDirectory, name));
   }
 }

@@ -1,5 +1,7 @@
 import { buf as computeCrc32 } from 'crc-32';
 
+import type { Size } from './placementGeometry';
+
 const SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const FIELD_BYTES = 4;
 /** A chunk's length, type and checksum fields. */
@@ -45,26 +47,31 @@ export function isTruncatedPng(bytes: Uint8Array): boolean {
   return hasPngSignature(bytes) && readChunks(bytes).at(-1)?.type !== 'IEND';
 }
 
+/** Returns the size in pixels that the header declares. Throws unless `bytes` is a complete PNG. */
+export function readPngSize(bytes: Uint8Array): Size {
+  if (!hasPngSignature(bytes)) throw new Error('bytes must start with the PNG signature');
+  const chunks = readChunks(bytes);
+  if (chunks.at(-1)?.type !== 'IEND') {
+    throw new Error(`The PNG is truncated at ${bytes.length} bytes`);
+  }
+  const [{ type, data }] = chunks;
+  if (type !== 'IHDR' || data.byteLength !== HEADER_DATA_BYTES) {
+    throw new Error(`The first chunk must be IHDR, got ${type}`);
+  }
+  return { width: data.getUint32(0), height: data.getUint32(FIELD_BYTES) };
+}
+
 /**
  * Throws unless `bytes` is a complete PNG of at most `maxEdgePx` with correct checksums. It decodes
  * no pixels. Skia is no substitute: it returns the rows that precede the damage as a valid image.
  */
 export function assertValidPng(bytes: Uint8Array, maxEdgePx: number): void {
-  if (!hasPngSignature(bytes)) throw new Error('bytes must start with the PNG signature');
-  const chunks = readChunks(bytes);
-  if (chunks.at(-1)?.type !== 'IEND')
-    throw new Error(`The PNG is truncated at ${bytes.length} bytes`);
-
-  const [{ type, data }] = chunks;
-  if (type !== 'IHDR' || data.byteLength !== HEADER_DATA_BYTES) {
-    throw new Error(`The first chunk must be IHDR, got ${type}`);
+  const { width, height } = readPngSize(bytes);
+  if (Math.max(width, height) > maxEdgePx) {
+    throw new RangeError(`The PNG must be at most ${maxEdgePx} px, got ${width} × ${height}`);
   }
-  const widthPx = data.getUint32(0);
-  const heightPx = data.getUint32(FIELD_BYTES);
-  if (Math.max(widthPx, heightPx) > maxEdgePx) {
-    throw new RangeError(`The PNG must be at most ${maxEdgePx} px, got ${widthPx} × ${heightPx}`);
-  }
-
-  const damagedChunk = chunks.find((chunk) => computeCrc32(chunk.checkedBytes) !== chunk.checksum);
+  const damagedChunk = readChunks(bytes).find(
+    (chunk) => computeCrc32(chunk.checkedBytes) !== chunk.checksum,
+  );
   if (damagedChunk) throw new Error(`The checksum of chunk ${damagedChunk.type} does not match`);
 }

@@ -1,7 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../test/createFakeServices';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { openTab, pressButton, renderApp } from '../../test/renderApp';
+import { readSample } from '../../test/samples';
 import { App } from '../App';
 
 test('a database from a newer version asks for an update', async () => {
@@ -22,6 +23,18 @@ test('the collection opens on a retry after a failed attempt', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('No boards yet')).toBeOnTheScreen();
+});
+
+test('stickers can be recovered from their images if the database is missing', async () => {
+  const services = createFakeServices();
+  const { files } = services;
+  await files.writeFile(files.getDocumentUri('stickers/a.png'), readSample('stickers/daisy.png'));
+  await render(<App services={services} />);
+
+  await pressButton('Recover my stickers');
+
+  await openTab('Library');
+  expect(await screen.findByRole('button', { name: 'Untitled sticker' })).toBeOnTheScreen();
 });
 
 describe('a render error', () => {

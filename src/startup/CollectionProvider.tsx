@@ -9,6 +9,7 @@ import { useServices } from '../services/useServices';
 import { openStorage, type OpenStorageResult } from '../storage/openStorage';
 import { BackgroundTasks } from './BackgroundTasks';
 import { FailureScreen } from './FailureScreen';
+import { RebuildButton } from './RebuildButton';
 import { HasRecoveredContext } from './useHasRecovered';
 
 /** Opens the collection behind the splash screen, and shows `children` or the reason it cannot. */
@@ -29,8 +30,11 @@ export function CollectionProvider({ children }: { children: ReactNode }) {
 
   if (result === null) return null;
   if (result.status !== 'opened') {
+    const reopenStorage = () => setAttemptCount(attemptCount + 1);
     return (
-      <FailureScreen cause={result.status} onRetry={() => setAttemptCount(attemptCount + 1)} />
+      <FailureScreen cause={result.status} onRetry={reopenStorage}>
+        {result.status === 'missingDatabase' && <RebuildButton onRebuilt={reopenStorage} />}
+      </FailureScreen>
     );
   }
   return (

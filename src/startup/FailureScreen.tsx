@@ -1,4 +1,5 @@
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -10,9 +11,11 @@ import { useTheme } from '../ui/useTheme';
 interface FailureScreenProps {
   cause: 'newerSchema' | 'unreadable' | 'missingDatabase' | 'crash';
   onRetry: () => void;
+  /** A further action, below Try again. */
+  children?: ReactNode;
 }
 
-export function FailureScreen({ cause, onRetry }: FailureScreenProps) {
+export function FailureScreen({ cause, onRetry, children }: FailureScreenProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -24,6 +27,7 @@ export function FailureScreen({ cause, onRetry }: FailureScreenProps) {
         message={t(`common.failure.${cause}.message`)}
       >
         <Button label={t('common.tryAgain')} icon={ArrowClockwiseIcon} onPress={onRetry} />
+        {children}
       </EmptyState>
     </SafeAreaView>
   );

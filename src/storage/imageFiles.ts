@@ -8,6 +8,11 @@ export function getStickerPaths(stickerId: string): { imagePath: string; thumbPa
   return { imagePath: `stickers/${stickerId}.png`, thumbPath: `thumbnails/${stickerId}.png` };
 }
 
+/** Returns null unless `path` is the `imagePath` of a sticker. */
+export function parseStickerId(path: string): string | null {
+  return /^stickers\/([\w-]+)\.png$/.exec(path)?.[1] ?? null;
+}
+
 export function getSnapshotPath(fileId: string): string {
   return `snapshots/${fileId}.png`;
 }

@@ -76,6 +76,11 @@ const MIGRATIONS = [
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
+/** Returns the script that upgrades schema `version` to the next one, with its version number. */
+export function getMigrationScript(version: number): string {
+  return `${MIGRATIONS[version]} PRAGMA user_version = ${version + 1};`;
+}
+
 /** Applies the migrations after `currentVersion`, committing each with its version number. */
 export async function migrateDatabase(
   database: Database,
@@ -84,7 +89,7 @@ export async function migrateDatabase(
 ): Promise<void> {
   for (let version = currentVersion; version < SCHEMA_VERSION; version++) {
     await runTransaction(database, files, (transaction) =>
-      transaction.executeScript(`${MIGRATIONS[version]} PRAGMA user_version = ${version + 1};`),
+      transaction.executeScript(getMigrationScript(version)),
     );
   }
 }

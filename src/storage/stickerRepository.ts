@@ -12,7 +12,13 @@ import { selectAllStickers, selectStickers, upsertStickers } from './stickerRows
 import type { Storage } from './storage';
 import type { Transaction } from './transaction';
 
-const EMPTY_DETAILS: StickerDetails = { name: '', shop: '', acquiredOn: null, memo: '', tags: [] };
+export const EMPTY_DETAILS: StickerDetails = {
+  name: '',
+  shop: '',
+  acquiredOn: null,
+  memo: '',
+  tags: [],
+};
 
 export interface NewSticker {
   cutout: EncodedCutout;

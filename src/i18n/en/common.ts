@@ -40,6 +40,8 @@ export const common = {
       title: 'Your collection’s index is missing',
       message:
         'Your pictures are still on this phone. If it is being restored, let that finish, then try again.',
+      rebuild: 'Recover my stickers',
+      rebuildNote: 'Their details and your boards come back only from a backup.',
     },
     crash: {
       title: 'Something came unstuck',

@@ -42,6 +42,8 @@ export const common: typeof english = {
       title: 'コレクションの情報が見つかりません',
       message:
         '画像は端末に残っています。端末の復元中であれば、完了してからもう一度お試しください。',
+      rebuild: 'ステッカーを復旧',
+      rebuildNote: '名前などの情報とボードは、バックアップからのみ復元できます。',
     },
     crash: {
       title: '問題が発生しました',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { countCharacters } from '../domain/text';
+import { AnnouncedText } from './AnnouncedText';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 import { radii, spacing } from './theme';
@@ -58,9 +59,9 @@ export function TextField(props: TextFieldProps) {
         {trailing}
       </View>
       {isTooLong && (
-        <Text role="alert" variant="footnote" color="danger">
+        <AnnouncedText role="alert" variant="footnote" color="danger">
           {t('common.textTooLong', { maxCharacterCount })}
-        </Text>
+        </AnnouncedText>
       )}
     </View>
   );

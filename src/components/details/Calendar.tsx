@@ -11,6 +11,7 @@ import { View } from 'react-native';
 
 import { listCalendarWeeks, toCalendarDate } from '../../domain/calendar';
 import { formatDate } from '../../i18n/formatting';
+import { AnnouncedText } from '../../ui/AnnouncedText';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
@@ -54,15 +55,14 @@ export function Calendar({ selectedDate, onPick }: CalendarProps) {
       <View style={styles.row}>
         {renderPageButton('previousYear')}
         {renderPageButton('previousMonth')}
-        <Text
+        <AnnouncedText
           variant="cardTitle"
-          aria-live="polite"
           isCentered
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.column}
         >
           {formatDate(toCalendarDate(month), i18n.language, { year: 'numeric', month: 'long' })}
-        </Text>
+        </AnnouncedText>
         {renderPageButton('nextMonth')}
         {renderPageButton('nextYear')}
       </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { countCharacters } from '../../domain/text';
+import { AnnouncedText } from '../../ui/AnnouncedText';
 import { Text } from '../../ui/Text';
 import { TextInput, type TextInputProps } from '../../ui/TextInput';
 import { spacing } from '../../ui/theme';
@@ -28,9 +29,9 @@ export function InlineInput({ maxCharacterCount, style, ...props }: InlineInputP
       {characterCount >= maxCharacterCount * COUNTER_THRESHOLD && (
         <View style={styles.limit}>
           {isTooLong && (
-            <Text role="alert" variant="footnote" color="danger" style={styles.error}>
+            <AnnouncedText role="alert" variant="footnote" color="danger" style={styles.error}>
               {t('library.fields.tooLong', { maxCharacterCount })}
-            </Text>
+            </AnnouncedText>
           )}
           <Text variant="footnote" color={isTooLong ? 'danger' : 'textSecondary'}>
             {`${characterCount}/${maxCharacterCount}`}

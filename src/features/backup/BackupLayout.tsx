@@ -1,8 +1,9 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { CollectionBox, type CollectionBoxBadge } from './CollectionBox';
 
 interface BackupLayoutProps {
@@ -16,7 +17,7 @@ interface BackupLayoutProps {
 
 /** The layout that every state of the Backup screen shares. */
 export function BackupLayout({ title, message, badge, children, footer }: BackupLayoutProps) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>

@@ -1,6 +1,7 @@
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { View } from 'react-native';
 
+import { AnnouncedText } from '../../ui/AnnouncedText';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 import { radii, shadows, spacing } from '../../ui/theme';
@@ -20,7 +21,7 @@ export function ExportNotice({ title, message, actionLabel, onAction }: ExportNo
     <View role="alert" style={styles.card}>
       <WarningCircleIcon size={26} weight="fill" color={colors.danger} />
       <View style={styles.texts}>
-        <Text variant="compactButton">{title}</Text>
+        <AnnouncedText variant="compactButton">{title}</AnnouncedText>
         <Text variant="footnote" color="textSecondary">
           {message}
         </Text>

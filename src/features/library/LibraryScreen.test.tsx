@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { AccessibilityInfo } from 'react-native';
 
 import { enterText, listCellLabels, openLibrary } from '../../../test/libraryHelpers';
 import { openTab, pressButton, pressControl, renderApp } from '../../../test/renderApp';
@@ -56,6 +57,14 @@ describe('browsing', () => {
 
     expect(await screen.findByText('Tag: Night')).toBeOnTheScreen();
     expect(screen.getByText('Memo: …night market')).toBeOnTheScreen();
+  });
+
+  test('screen readers announce the number of search results', async () => {
+    await openLibrary({ stickers });
+
+    await enterText('Search stickers', 'night');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2 stickers');
   });
 
   test('a tag chip filters the grid', async () => {

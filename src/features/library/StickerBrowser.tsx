@@ -10,9 +10,9 @@ import { useStickerSearch } from '../../components/useStickerSearch';
 import type { Sticker } from '../../domain/sticker';
 import { sortStickers, type StickerSortOrder } from '../../domain/stickerSort';
 import type { RootNavigation } from '../../navigation/routes';
+import { AnnouncedText } from '../../ui/AnnouncedText';
 import { Button } from '../../ui/Button';
 import { TabHeader } from '../../ui/TabHeader';
-import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { useTabBarClearance } from '../../ui/useBottomInset';
 import { AdBanner } from './AdBanner';
@@ -104,9 +104,9 @@ function ResultCount({ count }: { count: number }) {
   const { t } = useTranslation();
   if (count === 0) return null;
   return (
-    <Text aria-live="polite" variant="footnote" color="textSecondary" style={styles.resultCount}>
+    <AnnouncedText variant="footnote" color="textSecondary" style={styles.resultCount}>
       {t('common.stickerCount', { count })}
-    </Text>
+    </AnnouncedText>
   );
 }
 

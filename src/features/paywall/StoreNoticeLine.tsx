@@ -2,12 +2,12 @@ import { HourglassMediumIcon } from 'phosphor-react-native/src/icons/HourglassMe
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
 import type { StoreNotice } from './useStoreActions';
 
@@ -27,7 +27,7 @@ export function StoreNoticeLine({ notice }: { notice: StoreNotice }) {
   const { NoticeIcon, color } = APPEARANCES[notice.status];
   const storeMessage = notice.status === 'refused' ? notice.message : '';
   const message = storeMessage || t(`paywall.${notice.status}`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View role="alert" style={styles.notice}>
       <View>

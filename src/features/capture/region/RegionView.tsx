@@ -6,6 +6,7 @@ import type { Photo } from '../../../cutout/loadPhoto';
 import { getImageFrame } from '../../../cutout/pixels';
 import type { Rect } from '../../../cutout/rect';
 import { createCropSubject, CROP_SHAPES, type CropShape } from '../../../cutout/subject';
+import { AnnouncedText } from '../../../ui/AnnouncedText';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
@@ -60,9 +61,9 @@ function SelectAreaView({ photo, box }: ModeViewProps) {
         </ButtonRow>
       }
     >
-      <Text aria-live="polite" color={failure ? 'danger' : 'textSecondary'} isCentered>
+      <AnnouncedText color={failure ? 'danger' : 'textSecondary'} isCentered>
         {t(`capture.selectArea.${failure ?? 'hint'}`)}
-      </Text>
+      </AnnouncedText>
     </ReviewLayout>
   );
 }

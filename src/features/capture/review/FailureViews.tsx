@@ -5,6 +5,7 @@ import timeoutIllustration from '../../../../assets/illustrations/cutout-timeout
 import peeledIllustration from '../../../../assets/illustrations/daisy-peeled.png';
 import type { Photo } from '../../../cutout/loadPhoto';
 import { SEGMENTATION_TIMEOUT_MS } from '../../../cutout/segmentSubjects';
+import { AnnouncedText } from '../../../ui/AnnouncedText';
 import { ButtonRow } from '../../../ui/ButtonRow';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Text } from '../../../ui/Text';
@@ -32,9 +33,9 @@ export function NoSubjectView({ photo }: { photo: Photo }) {
         </ButtonRow>
       }
     >
-      <Text role="alert" variant="heading" isCentered style={styles.title}>
+      <AnnouncedText role="alert" variant="heading" isCentered style={styles.title}>
         {t('capture.failure.noSubject.title')}
-      </Text>
+      </AnnouncedText>
       <Text color="textSecondary" isCentered>
         {t('capture.failure.noSubject.message')}
       </Text>

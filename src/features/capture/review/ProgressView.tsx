@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Easing, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import type { Photo } from '../../../cutout/loadPhoto';
+import { AnnouncedText } from '../../../ui/AnnouncedText';
 import { playHaptic } from '../../../ui/haptics';
 import { CROSS_FADE } from '../../../ui/motion';
 import { ProgressBar } from '../../../ui/ProgressBar';
-import { Text } from '../../../ui/Text';
 import { TextButton } from '../../../ui/TextButton';
 import { spacing } from '../../../ui/theme';
 import { ColorSchemeOverride } from '../../../ui/useTheme';
@@ -69,9 +69,9 @@ export function ProgressView({ photo }: { photo: Photo | null }) {
         }
       >
         <View style={styles.status}>
-          <Text aria-live="polite" variant="heading" isCentered>
+          <AnnouncedText variant="heading" isCentered>
             {status}
-          </Text>
+          </AnnouncedText>
           <ProgressBar label={status} fraction={fraction} style={styles.bar} />
           {!batchPosition && (
             <TextButton

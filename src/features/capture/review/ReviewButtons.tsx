@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useIsPro } from '../../../queries/useIsPro';
+import { AnnouncedText } from '../../../ui/AnnouncedText';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';
-import { Text } from '../../../ui/Text';
 import { TextButton } from '../../../ui/TextButton';
 import { spacing } from '../../../ui/theme';
 import { useReview } from './reviewContext';
@@ -59,7 +59,7 @@ export function SaveFooter() {
   return (
     <>
       {savedCount > 0 && !isPro && (
-        <Text
+        <AnnouncedText
           role="status"
           variant="footnote"
           color="textSecondary"
@@ -67,7 +67,7 @@ export function SaveFooter() {
           style={styles.notice}
         >
           {t('capture.limitNotice', { count: savedCount })}
-        </Text>
+        </AnnouncedText>
       )}
       <ButtonRow>
         <DiscardPhotoButton variant="secondary" />

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
+import { AnnouncedText } from '../../../ui/AnnouncedText';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet';
 import { Text } from '../../../ui/Text';
 import { TextButton } from '../../../ui/TextButton';
@@ -50,10 +51,10 @@ function SaveFailure({ onRetry }: { onRetry: () => void }) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View role="alert" aria-live="polite" style={styles.failure}>
+    <View role="alert" style={styles.failure}>
       <WarningCircleIcon size={22} weight="fill" color={colors.danger} />
       <View style={styles.message}>
-        <Text variant="label">{t('common.notEnoughStorage')}</Text>
+        <AnnouncedText variant="label">{t('common.notEnoughStorage')}</AnnouncedText>
         <Text variant="footnote" color="textSecondary">
           {t('library.detail.unsaved')}
         </Text>

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Sticker } from '../../../domain/sticker';
 import { foldTag } from '../../../domain/tags';
 import { useUpdateStickerTags } from '../../../queries/useStickerMutations';
+import { AnnouncedText } from '../../../ui/AnnouncedText';
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
 import { Sheet } from '../../../ui/Sheet';
@@ -101,9 +102,9 @@ function BulkTagForm({ stickers, libraryStickers, onClose, onTagged }: BulkTagSh
       </View>
       {/* A toast would be hidden behind the keyboard. */}
       {updateTags.isError && (
-        <Text role="alert" variant="label" color="danger" isCentered>
+        <AnnouncedText role="alert" variant="label" color="danger" isCentered>
           {t('common.notEnoughStorage')}
-        </Text>
+        </AnnouncedText>
       )}
       <Button
         label={getApplyLabel(changes.addedTags.length, changes.removedTags.length, t)}

@@ -1,3 +1,5 @@
+import type { StickerSortOrder } from './stickerSort';
+
 export const LANGUAGES = ['en', 'ja'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -7,6 +9,7 @@ export interface Settings {
   language: Language | 'system';
   /** If false, exchange files are written with an empty `shop` and `memo`. */
   exchangeIncludesDetails: boolean;
+  librarySortOrder: StickerSortOrder;
   lastBackupAt: string | null;
 }
 
@@ -15,5 +18,6 @@ export const DEFAULT_SETTINGS: Settings = {
   widgetBoardId: null,
   language: 'system',
   exchangeIncludesDetails: true,
+  librarySortOrder: 'newest',
   lastBackupAt: null,
 };

@@ -62,7 +62,8 @@ const MIGRATIONS = [
     widgetBoardId TEXT REFERENCES boards (id) ON DELETE SET NULL,
     language TEXT NOT NULL,
     exchangeIncludesDetails INTEGER NOT NULL,
-    lastBackupAt TEXT
+    lastBackupAt TEXT,
+    librarySortOrder TEXT NOT NULL
   ) STRICT;
 
   CREATE TABLE entitlement (

@@ -8,7 +8,8 @@ type SettingsRow = {
 
 export async function selectSettings(reader: DatabaseReader): Promise<Settings> {
   const rows = await reader.selectRows<SettingsRow>(
-    `SELECT analyticsEnabled, widgetBoardId, language, exchangeIncludesDetails, lastBackupAt
+    `SELECT analyticsEnabled, widgetBoardId, language, exchangeIncludesDetails, lastBackupAt,
+      librarySortOrder
      FROM settings`,
   );
   const row = rows.at(0);
@@ -30,14 +31,16 @@ export function updateSettings(storage: Storage, changes: Partial<Settings>): Pr
     const settings = { ...(await selectSettings(transaction)), ...changes };
     await transaction.runStatement(
       `REPLACE INTO settings
-         (id, analyticsEnabled, widgetBoardId, language, exchangeIncludesDetails, lastBackupAt)
-       VALUES (1, ?, (SELECT id FROM boards WHERE id = ?), ?, ?, ?)`,
+         (id, analyticsEnabled, widgetBoardId, language, exchangeIncludesDetails, lastBackupAt,
+          librarySortOrder)
+       VALUES (1, ?, (SELECT id FROM boards WHERE id = ?), ?, ?, ?, ?)`,
       [
         Number(settings.analyticsEnabled),
         settings.widgetBoardId,
         settings.language,
         Number(settings.exchangeIncludesDetails),
         settings.lastBackupAt,
+        settings.librarySortOrder,
       ],
     );
     return selectSettings(transaction);

@@ -3,7 +3,13 @@ import { range } from 'es-toolkit';
 import { AccessibilityInfo } from 'react-native';
 
 import { enterText, listCellLabels, openLibrary } from '../../../test/libraryHelpers';
-import { openTab, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../../../test/renderApp';
 import { listDocumentPaths, readPersistentState } from '../../../test/storageHelpers';
 import { injectWriteFault } from '../../../test/writeFaults';
 import { getBoard, listBoards } from '../../storage/boardRepository';
@@ -84,6 +90,17 @@ describe('browsing', () => {
     await pressButton('Search all stickers');
 
     expect(listCellLabels()).toEqual(['Cake']);
+  });
+
+  test('the sort order survives a relaunch', async () => {
+    const { services } = await openLibrary({ stickers });
+    await pressButton('Sort by: Newest');
+    await pressControl('radio', 'Name');
+
+    await relaunchApp(services);
+    await openTab('Library');
+
+    expect(await screen.findByRole('button', { name: 'Sort by: Name' })).toBeOnTheScreen();
   });
 
   test('the free-tier counter opens the Paywall', async () => {

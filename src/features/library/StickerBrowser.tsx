@@ -8,7 +8,7 @@ import { StickerGrid, type StickerGridHandle } from '../../components/StickerGri
 import { StickerSearchBar } from '../../components/StickerSearchBar';
 import { useStickerSearch } from '../../components/useStickerSearch';
 import type { Sticker } from '../../domain/sticker';
-import { sortStickers, type StickerSortOrder } from '../../domain/stickerSort';
+import { sortStickers } from '../../domain/stickerSort';
 import type { RootNavigation } from '../../navigation/routes';
 import { AnnouncedText } from '../../ui/AnnouncedText';
 import { Button } from '../../ui/Button';
@@ -21,11 +21,12 @@ import { SelectAllButton } from './selection/SelectAllButton';
 import { SelectionToolbar } from './selection/SelectionToolbar';
 import { useStickerSelection, type Selection } from './selection/useStickerSelection';
 import { SortButton } from './SortButton';
+import { useSortOrder } from './useSortOrder';
 
 /** The Library's content when it has stickers. */
 export function StickerBrowser({ stickers }: { stickers: Sticker[] }) {
   const navigation = useNavigation<RootNavigation>();
-  const [sortOrder, setSortOrder] = useState<StickerSortOrder>('newest');
+  const [sortOrder, setSortOrder] = useSortOrder();
   const sortedStickers = useMemo(() => sortStickers(stickers, sortOrder), [stickers, sortOrder]);
   const search = useStickerSearch(sortedStickers);
   const selection = useStickerSelection(stickers);

@@ -201,6 +201,18 @@ describe('bulk tag', () => {
     });
   });
 
+  test('keeps the typed tag if the sheet is dismissed and reopened', async () => {
+    await openLibrary({ stickers });
+    await selectStickers('Fox');
+    await pressButton('Tag');
+    await enterText('New tag', 'To swap');
+
+    await pressButton('Dismiss');
+    await pressButton('Tag');
+
+    expect(await screen.findByLabelText('New tag')).toHaveDisplayValue('To swap');
+  });
+
   test('keeps the typed tag if the write fails', async () => {
     const { services } = await openLibrary({ stickers });
     await selectStickers('Fox');

@@ -37,27 +37,45 @@ interface BulkTagSheetProps {
   onTagged: () => void;
 }
 
+interface TagDraft {
+  /** The selection that the draft is for. */
+  stickers: Sticker[];
+  choices: TagChoice[];
+  typedText: string;
+}
+
+interface BulkTagFormProps extends BulkTagSheetProps {
+  previousDraft: TagDraft | null;
+  onDraftChange: (draft: TagDraft) => void;
+}
+
+/** Reopened for the same selection, it shows what was typed and chosen before it closed. */
 export function BulkTagSheet(props: BulkTagSheetProps) {
   const { t } = useTranslation();
+  const [draft, setDraft] = useState<TagDraft | null>(null);
+  const previousDraft = draft?.stickers === props.stickers ? draft : null;
   const title = t('library.bulkTag.title', { count: props.stickers.length });
   return (
     <Sheet isOpen={props.isOpen} title={title} onClose={props.onClose}>
-      <BulkTagForm {...props} />
+      <BulkTagForm {...props} previousDraft={previousDraft} onDraftChange={setDraft} />
     </Sheet>
   );
 }
 
-function BulkTagForm({ stickers, libraryStickers, onClose, onTagged }: BulkTagSheetProps) {
+function BulkTagForm(props: BulkTagFormProps) {
+  const { stickers, libraryStickers, previousDraft, onDraftChange, onClose, onTagged } = props;
   const { t } = useTranslation();
   const updateTags = useUpdateStickerTags();
-  const [choices, setChoices] = useState(() => createTagChoices(stickers, libraryStickers));
-  const [typedText, setTypedText] = useState('');
+  const [{ choices, typedText }, setDraft] = useState(
+    () => previousDraft ?? { choices: createTagChoices(stickers, libraryStickers), typedText: '' },
+  );
   const typedKey = foldTag(typedText);
   const changes = getTagChanges(chooseTypedTag(choices, typedText));
 
-  function updateChoices(nextChoices: TagChoice[]) {
-    setChoices(nextChoices);
-    setTypedText('');
+  function updateDraft(nextChoices: TagChoice[], nextTypedText = '') {
+    const draft = { stickers, choices: nextChoices, typedText: nextTypedText };
+    setDraft(draft);
+    onDraftChange(draft);
   }
 
   function applyChanges() {
@@ -83,8 +101,8 @@ function BulkTagForm({ stickers, libraryStickers, onClose, onTagged }: BulkTagSh
         value={typedText}
         enterKeyHint="done"
         submitBehavior={typedKey === '' ? 'blurAndSubmit' : 'submit'}
-        onChangeText={setTypedText}
-        onSubmitEditing={() => updateChoices(chooseTypedTag(choices, typedText))}
+        onChangeText={(text) => updateDraft(choices, text)}
+        onSubmitEditing={() => updateDraft(chooseTypedTag(choices, typedText))}
       />
       <View style={styles.chips}>
         {choices.length === 0 && <Text color="textSecondary">{t('library.bulkTag.hint')}</Text>}
@@ -96,7 +114,7 @@ function BulkTagForm({ stickers, libraryStickers, onClose, onTagged }: BulkTagSh
               key={choice.key}
               choice={choice}
               stickerCount={stickers.length}
-              onPress={() => updateChoices(toggleTagChoice(choices, choice.key))}
+              onPress={() => updateDraft(toggleTagChoice(choices, choice.key))}
             />
           ))}
       </View>

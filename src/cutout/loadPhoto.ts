@@ -2,7 +2,8 @@ import { attempt, noop } from 'es-toolkit';
 import type { SkImage } from 'react-native-skia';
 
 import { decodeImage } from '../rendering/skiaImage';
-import { MAX_PHOTO_EDGE_PX } from '../services/photos';
+import type { FileStore } from '../services/fileStore';
+import { MAX_PHOTO_EDGE_PX, type NormalizedPhoto } from '../services/photos';
 import type { Services } from '../services/services';
 import { getImageFrame, readResizedRegion } from './pixels';
 import { isTruncatedImage } from './truncatedImage';
@@ -26,6 +27,16 @@ export type LoadPhotoResult =
   | { status: 'unreadable' }
   | { status: 'tooSmall' };
 
+async function decodePhoto(
+  files: FileStore,
+  { uri, widthPx, heightPx }: NormalizedPhoto,
+): Promise<LoadPhotoResult> {
+  if (Math.min(widthPx, heightPx) < MIN_PHOTO_EDGE_PX) return { status: 'tooSmall' };
+  const bytes = await files.readBytes(uri);
+  const [, image] = attempt(() => decodeImage(bytes));
+  return image === null ? { status: 'unreadable' } : { status: 'loaded', photo: { uri, image } };
+}
+
 /** Normalises and decodes the file at `sourceUri`. Rejects if reading or writing a file fails. */
 export async function loadPhoto(
   services: Pick<Services, 'files' | 'photoNormalizer'>,
@@ -36,18 +47,13 @@ export async function loadPhoto(
   const normalized = await photoNormalizer.normalizePhoto(sourceUri, MAX_PHOTO_EDGE_PX);
   if (normalized.status === 'unreadable') return normalized;
 
-  const { uri, widthPx, heightPx } = normalized.photo;
-  if (Math.min(widthPx, heightPx) < MIN_PHOTO_EDGE_PX) {
-    await files.deleteFile(uri);
-    return { status: 'tooSmall' };
+  let result: LoadPhotoResult | undefined;
+  try {
+    result = await decodePhoto(files, normalized.photo);
+    return result;
+  } finally {
+    if (result?.status !== 'loaded') await files.deleteFile(normalized.photo.uri);
   }
-  const bytes = await files.readBytes(uri);
-  const [, image] = attempt(() => decodeImage(bytes));
-  if (image === null) {
-    await files.deleteFile(uri);
-    return { status: 'unreadable' };
-  }
-  return { status: 'loaded', photo: { uri, image } };
 }
 
 /** Frees the pixels and the file of `photo`. Abort any segmentation of it first. */

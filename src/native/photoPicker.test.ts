@@ -43,15 +43,18 @@ test('a selection above maxCount is truncated', async () => {
   expect(await picker.pickPhotos(2)).toMatchObject({ uris: ['file:///a', 'file:///b'] });
 });
 
-test('a photo that Android converted moves from persistent storage to the cache', async () => {
-  const path = 'file:///storage/emulated/0/Android/data/org.example.app/files/Pictures/a.jpg';
+test.each([
+  'file:///storage/emulated/0/Android/data/org.example.app/files/Pictures/a.jpg',
+  'file:///data/user/0/org.example.app/cache/react-native-image-crop-picker/a.jpg',
+  'file:///var/mobile/Application/1/tmp/react-native-image-crop-picker/a.jpg',
+])("the library's copy at %s moves to the temporary directory", async (path) => {
   disk.files.set(path, Uint8Array.of(1));
   mockOpenPicker.mockResolvedValue({ path });
 
   const result = await picker.pickPhotos(1);
 
   const [storedUri] = disk.files.keys();
-  expect(storedUri).toMatch(/^file:\/\/\/app\/cache\//);
+  expect(storedUri).toMatch(/^file:\/\/\/app\/cache\/temporary\/.*\.jpg$/);
   expect(result).toEqual({ status: 'picked', uris: [storedUri] });
 });
 

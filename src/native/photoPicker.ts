@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { Paths } from 'expo-file-system';
 import { openPicker } from 'react-native-image-crop-picker';
 
 import type { PhotoPicker } from '../services/photos';
@@ -7,13 +8,17 @@ import { convertPathToUri } from './filePath';
 import { fileStore, prepareTemporaryUri } from './fileStore';
 
 export function createPhotoPicker(androidPackageName: string): PhotoPicker {
-  // On Android the library converts HEIC and WebP into this directory, which is never cleared.
-  const convertedPhotoDirectory = `/Android/data/${androidPackageName}/files/Pictures/`;
+  // The library never clears its copies, which still have the photos' location data.
+  const copyDirectories = [
+    `/Android/data/${androidPackageName}/files/Pictures/`,
+    '/cache/react-native-image-crop-picker/',
+    '/tmp/react-native-image-crop-picker/',
+  ];
 
   async function resolvePhotoUri(path: string): Promise<string> {
     const uri = convertPathToUri(path);
-    if (!path.includes(convertedPhotoDirectory)) return uri;
-    const cacheUri = prepareTemporaryUri(`picked-${randomUUID()}.jpg`);
+    if (!copyDirectories.some((directory) => path.includes(directory))) return uri;
+    const cacheUri = prepareTemporaryUri(`picked-${randomUUID()}${Paths.extname(uri)}`);
     await fileStore.moveFile(uri, cacheUri);
     return cacheUri;
   }

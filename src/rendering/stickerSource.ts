@@ -1,5 +1,5 @@
 import { once } from 'es-toolkit';
-import type { SkCanvas } from 'react-native-skia';
+import type { SkCanvas, SkImage } from 'react-native-skia';
 
 import { hashText } from '../domain/random';
 import type { Sticker } from '../domain/sticker';
@@ -27,6 +27,18 @@ export interface StickerSource {
   dispose: () => void;
 }
 
+/** If one file fails to decode, disposes the images of the others. */
+function decodeImages(fileContents: Uint8Array[]): SkImage[] {
+  const images: SkImage[] = [];
+  try {
+    for (const bytes of fileContents) images.push(decodeImage(bytes));
+    return images;
+  } catch (error) {
+    for (const image of images) image.dispose();
+    throw error;
+  }
+}
+
 /** `artworkPath` is the sticker's `imagePath` or `thumbPath`. Rejects if a file is unreadable. */
 export async function loadStickerSource(
   files: FileStore,
@@ -39,7 +51,7 @@ export async function loadStickerSource(
     ),
   );
   const bounds = getStickerFrame(sticker);
-  const layers = fileContents.map((bytes) => ({ image: decodeImage(bytes), bounds }));
+  const layers = decodeImages(fileContents).map((image) => ({ image, bounds }));
   const [thumbnail, artwork = thumbnail] = layers;
   return {
     artwork,

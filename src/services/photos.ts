@@ -12,7 +12,7 @@ export interface PhotoPicker {
 }
 
 /** An upright JPEG, or a PNG if the source can have alpha, in the cache. The caller deletes it. */
-interface NormalizedPhoto {
+export interface NormalizedPhoto {
   uri: string;
   widthPx: number;
   heightPx: number;

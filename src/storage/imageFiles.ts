@@ -8,6 +8,10 @@ export function getStickerPaths(stickerId: string): { imagePath: string; thumbPa
   return { imagePath: `stickers/${stickerId}.png`, thumbPath: `thumbnails/${stickerId}.png` };
 }
 
+export function listStickerPaths(stickers: { id: string }[]): string[] {
+  return stickers.flatMap(({ id }) => Object.values(getStickerPaths(id)));
+}
+
 /** Returns null unless `path` is the `imagePath` of a sticker. */
 export function parseStickerId(path: string): string | null {
   return /^stickers\/([\w-]+)\.png$/.exec(path)?.[1] ?? null;

@@ -62,7 +62,8 @@ export const backup = {
     },
     missingImage: {
       title: 'A picture is missing',
-      message: 'Delete the sticker or board whose picture is blank, then back up again.',
+      message:
+        'Restore an earlier backup, or delete the sticker or board whose picture is blank. Then back up again.',
     },
     notEnoughStorage: {
       title: 'Not enough storage',

@@ -65,7 +65,8 @@ export const backup: typeof english = {
     },
     missingImage: {
       title: '画像が見つかりません',
-      message: '画像が表示されないステッカーやボードを削除してから、もう一度お試しください。',
+      message:
+        '以前のバックアップを復元するか、画像が表示されないステッカーやボードを削除してから、もう一度お試しください。',
     },
     notEnoughStorage: {
       title: '空き容量が足りません',

@@ -37,7 +37,12 @@ async function getLocalUri(
 ): Promise<string> {
   if (uri.startsWith('file:')) return uri;
   const localUri = directory.getFileUri('backup.zip');
-  await files.copyFile(uri, localUri);
+  await files.copyFile(uri, localUri).catch(async (cause: unknown) => {
+    // The copy fails on a full disk, but also if the source is a cloud file and the phone is offline.
+    const sizeBytes = await files.getFileSize(uri).catch(() => null);
+    await assertAvailableBytes(files, sizeBytes ?? 0);
+    throw new BackupError('unreadableArchive', `Cannot copy the archive: uri=${uri}`, cause);
+  });
   return localUri;
 }
 

@@ -3,7 +3,7 @@ import { omit, uniq } from 'es-toolkit';
 import type { BackupBoard, BackupCollection } from '../../domain/backupCollection';
 import type { BoardSummary } from '../../domain/savedBoard';
 import { selectBoardSummaries } from '../boardRows';
-import { getStickerPaths } from '../imageFiles';
+import { listStickerPaths } from '../imageFiles';
 import { selectPlacements } from '../placementRows';
 import { selectValues } from '../sql';
 import { selectAllStickers } from '../stickerRows';
@@ -38,7 +38,6 @@ export async function selectBackupCollection(reader: DatabaseReader): Promise<Ba
 
 /** Returns each image that `collection` references. The archive mirrors the document directory. */
 export function listImagePaths({ stickers, boards }: BackupCollection): string[] {
-  const stickerPaths = stickers.flatMap(({ id }) => Object.values(getStickerPaths(id)));
   const boardPaths = boards.flatMap((board) => [board.background.photoPath, board.snapshotPath]);
-  return [...stickerPaths, ...uniq(boardPaths).filter((path) => path !== null)];
+  return [...listStickerPaths(stickers), ...uniq(boardPaths).filter((path) => path !== null)];
 }

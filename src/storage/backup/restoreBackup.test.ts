@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import {
+  buildTask,
   createBackupBytes,
   openEmptyApp,
   openPopulatedApp,
@@ -21,6 +22,7 @@ import { getBoard, listBoards, renameBoard } from '../boardRepository';
 import { getEntitlement } from '../entitlementRepository';
 import { getSettings, updateSettings } from '../settingsRepository';
 import { listStickers, updateStickerDetails } from '../stickerRepository';
+import { restoreBackup } from './restoreBackup';
 
 let source: Awaited<ReturnType<typeof openPopulatedApp>>;
 let target: TestApp;
@@ -231,4 +233,22 @@ test('the released version 1 backup restores with its content', async () => {
       { stickerId: 'id-2', scale: 2 },
     ],
   });
+});
+
+test("a sticker's lost image comes back", async () => {
+  const bytes = await createBackupBytes(source);
+  const { imagePath } = source.stickers[0];
+  await source.services.files.deleteFile(source.services.files.getDocumentUri(imagePath));
+
+  await restoreBackupBytes(source, bytes);
+
+  expect(await readDocument(source.storage, imagePath)).toBe('sticker 0 image');
+});
+
+test('a document that cannot be copied is reported as unreadable, not as low storage', async () => {
+  const request = { ...buildTask(), uri: 'content://drive/offline', copySuffix: '' };
+
+  await expect(
+    restoreBackup(target.storage, target.services.archiver, request),
+  ).rejects.toMatchObject({ reason: 'unreadableArchive' });
 });

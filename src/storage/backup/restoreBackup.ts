@@ -1,10 +1,12 @@
+import { difference, union } from 'es-toolkit';
+
 import type { BackupBoard, BackupCollection } from '../../domain/backupCollection';
 import { appendTitleSuffix } from '../../domain/board';
 import { getRestoreKey, planRestore, type LocalVersions } from '../../domain/restorePlan';
 import type { Archiver } from '../../services/archiver';
 import { copyBoardImages } from '../boardImages';
 import { insertBoard } from '../boardRows';
-import { getStickerPaths } from '../imageFiles';
+import { getStickerPaths, listStickerPaths, listStoredImagePaths } from '../imageFiles';
 import { insertPlacements } from '../placementRows';
 import { upsertStickers } from '../stickerRows';
 import type { Storage } from '../storage';
@@ -80,8 +82,10 @@ function mergeCollection(
   return storage.write(async (transaction) => {
     const plan = planRestore(collection, await selectLocalVersions(transaction));
 
-    const addedPaths = plan.addedStickers.flatMap(({ id }) => Object.values(getStickerPaths(id)));
-    await processItems(createSubtask(request, 0.8, 0.95), addedPaths, (path) =>
+    const storedPaths = await listStoredImagePaths(storage.files);
+    const lostPaths = difference(listStickerPaths(collection.stickers), storedPaths);
+    const newPaths = union(listStickerPaths(plan.addedStickers), lostPaths);
+    await processItems(createSubtask(request, 0.8, 0.95), newPaths, (path) =>
       transaction.moveFile(archive.getExtractedUri(path), path),
     );
     const stickers = [...plan.addedStickers, ...plan.updatedStickers];

@@ -6,8 +6,9 @@ import type { Point } from '../src/domain/placementGeometry';
 import type { Sticker } from '../src/domain/sticker';
 import { decodeImage, encodePng, readRgbaPixels } from '../src/rendering/skiaImage';
 import { createFakeServices, type FakeServices } from './createFakeServices';
-import { buildImage, createPaint } from './cutoutHelpers';
+import { buildImage } from './cutoutHelpers';
 import { pressButton } from './renderApp';
+import { createPaint } from './renderingHelpers';
 
 // On the phone, gesture-handler's native module installs this function.
 Object.assign(globalThis, { _setGestureStateSync: () => undefined });

@@ -1,16 +1,9 @@
-import { Skia, type SkCanvas, type SkImage } from 'react-native-skia';
+import { ImageFormat, Skia, type SkCanvas, type SkImage } from 'react-native-skia';
 
 import type { EncodeCutoutResult } from '../src/cutout/encodeCutout';
 import type { LogitMap } from '../src/cutout/logitMap';
 import type { SegmentationResult } from '../src/cutout/segmentSubjects';
 import { decodeImage, readRgbaPixels, renderImage } from '../src/rendering/skiaImage';
-
-export function createPaint(color: string) {
-  const paint = Skia.Paint();
-  paint.setAntiAlias(true);
-  paint.setColor(Skia.Color(color));
-  return paint;
-}
 
 /** Returns an image filled with `color`, with whatever `draw` adds. */
 export function buildImage(
@@ -23,6 +16,10 @@ export function buildImage(
     canvas.clear(Skia.Color(color));
     draw?.(canvas);
   });
+}
+
+export function encodeJpeg(image: SkImage): Uint8Array {
+  return image.encodeToBytes(ImageFormat.JPEG, 90);
 }
 
 /** Builds a map with cells of 10 px from rows of text, in which `#` is a subject cell. */

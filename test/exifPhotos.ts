@@ -1,6 +1,7 @@
 import type { SkImage } from 'react-native-skia';
 
-import { encodeJpeg, renderImage } from '../src/rendering/skiaImage';
+import { renderImage } from '../src/rendering/skiaImage';
+import { encodeJpeg } from './cutoutHelpers';
 
 /** For EXIF orientations 1 to 8, the matrix `[a, b, c, d]` from upright to stored pixels. */
 const STORAGE_MATRICES = [
@@ -30,6 +31,6 @@ export function encodeOrientedJpeg(uprightImage: SkImage, orientation: number): 
     canvas.concat([a, b, widthPx / 2, c, d, heightPx / 2, 0, 0, 1]);
     canvas.drawImage(uprightImage, -width / 2, -height / 2);
   });
-  const jpeg = encodeJpeg(storedImage, 95);
+  const jpeg = encodeJpeg(storedImage);
   return Buffer.concat([jpeg.subarray(0, 2), buildExifSegment(orientation), jpeg.subarray(2)]);
 }

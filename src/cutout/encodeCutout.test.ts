@@ -1,6 +1,7 @@
 import { unzlibSync } from 'fflate';
 
-import { buildImage, createPaint, getCutout, readCutoutRows } from '../../test/cutoutHelpers';
+import { buildImage, getCutout, readCutoutRows } from '../../test/cutoutHelpers';
+import { createPaint } from '../../test/renderingHelpers';
 import { createImageFromRgba, decodeImage, getImageSize } from '../rendering/skiaImage';
 import { encodeCutout, encodeSubject } from './encodeCutout';
 import { createCropSubject, type BrushStroke, type CropShape } from './subject';

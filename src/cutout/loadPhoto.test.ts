@@ -1,9 +1,9 @@
 import { Skia } from 'react-native-skia';
 
 import { createFakeServices } from '../../test/createFakeServices';
-import { buildImage } from '../../test/cutoutHelpers';
+import { buildImage, encodeJpeg } from '../../test/cutoutHelpers';
 import { readSample } from '../../test/samples';
-import { encodeJpeg, encodePng, getImageSize } from '../rendering/skiaImage';
+import { encodePng, getImageSize } from '../rendering/skiaImage';
 import { loadPhoto, releasePhoto, type LoadPhotoResult } from './loadPhoto';
 
 const SOURCE_URI = 'file:///picker/source';
@@ -20,7 +20,7 @@ function getPhoto(result: LoadPhotoResult) {
   return result.photo;
 }
 
-const buildJpeg = () => encodeJpeg(buildImage(40, 30, 'red'), 90);
+const buildJpeg = () => encodeJpeg(buildImage(40, 30, 'red'));
 
 /** Inserts an APP1 segment that holds a complete JPEG, as an EXIF thumbnail does. */
 function insertThumbnail(jpeg: Uint8Array) {
@@ -63,7 +63,7 @@ test('a JPEG with data after its end marker loads', async () => {
 test('a panorama is limited to 4096 px', async () => {
   const panorama = Skia.Surface.Make(8192, 200)!.makeImageSnapshot();
 
-  const { result } = await loadBytes(encodeJpeg(panorama, 90));
+  const { result } = await loadBytes(encodeJpeg(panorama));
 
   expect(getImageSize(getPhoto(result).image)).toEqual({ widthPx: 4096, heightPx: 100 });
 });

@@ -1,9 +1,10 @@
 import { BlurStyle, Skia, type SkImage } from 'react-native-skia';
 
 import { createFakeServices } from '../../test/createFakeServices';
-import { buildImage, createPaint, getSubjects, readCutoutRows } from '../../test/cutoutHelpers';
+import { buildImage, encodeJpeg, getSubjects, readCutoutRows } from '../../test/cutoutHelpers';
+import { createPaint } from '../../test/renderingHelpers';
 import { readSample } from '../../test/samples';
-import { decodeImage, drawScaledImage, encodeJpeg, encodePng } from '../rendering/skiaImage';
+import { decodeImage, drawScaledImage, encodePng } from '../rendering/skiaImage';
 import { encodeSubject } from './encodeCutout';
 import { segmentSubjects } from './segmentSubjects';
 import { isPointInSubject, type Subject } from './subject';
@@ -73,7 +74,7 @@ describe('bundled model', () => {
       canvas.drawCircle(200, 150, 100, edgePaint);
       canvas.drawCircle(200, 150, 80, createPaint('#F0433A'));
     });
-    const photo = toPhoto(decodeImage(encodeJpeg(scene, 90)));
+    const photo = toPhoto(decodeImage(encodeJpeg(scene)));
 
     const [subject] = getSubjects(await segmentSubjects(createServices(), photo));
 

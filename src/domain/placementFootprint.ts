@@ -26,11 +26,11 @@ export function getUnitBoardSize(aspect: BoardAspect): Size {
   return { width: 1, height: 1 / ASPECT_RATIOS[aspect] };
 }
 
-/** Returns the outline's width in the units of `frame`. */
-export function getOutlineWidth(style: StickerStyle, frame: Size): number {
+/** Returns the outline's width in the units of `longEdge`, the sticker's longer side. */
+export function getOutlineWidth(style: StickerStyle, longEdge: number): number {
   'worklet';
   if (style.outlineColor === null) return 0;
-  return style.outlineWidth * OUTLINE_POINT_RATIO * Math.max(frame.width, frame.height);
+  return style.outlineWidth * OUTLINE_POINT_RATIO * longEdge;
 }
 
 export function expandFrame(frame: PlacementFrame, margin: number): PlacementFrame {
@@ -45,7 +45,10 @@ export function getFootprint(
   boardSize: Size,
 ): Box {
   const frame = getPlacementFrame(placement, stickerSize, boardSize);
-  const outlinedFrame = expandFrame(frame, getOutlineWidth(placement, frame));
+  const outlinedFrame = expandFrame(
+    frame,
+    getOutlineWidth(placement, Math.max(frame.width, frame.height)),
+  );
   const { centerX, centerY, rotation } = frame;
   return { centerX, centerY, ...getBoundingSize(outlinedFrame, rotation) };
 }

@@ -36,7 +36,10 @@ export function getSelectionFrame(
 ): PlacementFrame {
   'worklet';
   const frame = getPlacementFrame(placement, placement.stickerSize, boardSize);
-  const { width, height } = expandFrame(frame, getOutlineWidth(placement, frame));
+  const { width, height } = expandFrame(
+    frame,
+    getOutlineWidth(placement, Math.max(frame.width, frame.height)),
+  );
   const center = projectToScreen({ x: frame.centerX, y: frame.centerY }, viewport);
   return {
     centerX: center.x,

@@ -14,5 +14,6 @@ export const queryKeys = {
   subscriptionVerification: ['subscriptionVerification'],
   product: ['product'],
   adPrivacyForm: ['adPrivacyForm'],
+  cameraPermission: ['cameraPermission'],
   storageUsed: ['storageUsed'],
 } as const;

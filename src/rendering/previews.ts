@@ -1,5 +1,3 @@
-import type { SkImage } from 'react-native-skia';
-
 import type { PatternId } from '../domain/background';
 import { UNIT_SCALE_EDGE_RATIO } from '../domain/placement';
 import type { StickerStyle } from '../domain/stickerStyle';
@@ -8,7 +6,7 @@ import { runInDisposalScope } from './disposalScope';
 import { drawBoard } from './drawBoard';
 import { STICKER_EDGE_UNITS } from './layer';
 import { renderPattern } from './patterns/patterns';
-import { renderImage, type PixelSize } from './skiaImage';
+import { convertToDataUri, renderImage, type PixelSize } from './skiaImage';
 import { loadStickerSource, type StickerFiles } from './stickerSource';
 import { disposeStyledSticker, getBorderWidth, renderStyledSticker } from './styledSticker';
 
@@ -16,11 +14,6 @@ import { disposeStyledSticker, getBorderWidth, renderStyledSticker } from './sty
 const PREVIEW_MARGIN = 7;
 /** A swatch shows this much of the board's width, in pattern units. */
 const SWATCH_WIDTH = 48;
-
-/** Encodes and disposes `image`. */
-function convertToDataUri(image: SkImage): string {
-  return runInDisposalScope((track) => `data:image/png;base64,${track(image).encodeToBase64()}`);
-}
 
 /** Resolves with the data URI of a transparent square PNG: the sticker in `style`, with its shadow. */
 export async function renderStickerPreview(

@@ -1,8 +1,9 @@
 import { sumBy, uniqBy } from 'es-toolkit';
 import type { SkRect } from 'react-native-skia';
 
-import { ASPECT_RATIOS, type BoardAspect, type BoardContent } from '../domain/board';
+import { type BoardAspect, type BoardContent } from '../domain/board';
 import type { Placement } from '../domain/placement';
+import { getUnitBoardSize } from '../domain/placementFootprint';
 import { getPlacementFrame } from '../domain/placementGeometry';
 import { THUMBNAIL_EDGE_PX } from '../domain/sticker';
 import { getStickerFrame, measureGrid } from './layer';
@@ -78,7 +79,7 @@ function estimateJobBytes({ sticker, options }: StickerJob): number {
 function getPlacementZoom(placement: Placement, sticker: StickerFiles, request: SceneRequest) {
   if (request.viewport === undefined) return 1;
   const { zoom, visibleRect } = request.viewport;
-  const boardSize = { width: 1, height: 1 / ASPECT_RATIOS[request.aspect] };
+  const boardSize = getUnitBoardSize(request.aspect);
   const frame = getPlacementFrame(placement, sticker, boardSize);
   const radius = Math.hypot(frame.width, frame.height) / 2;
   const isVisible =

@@ -167,7 +167,7 @@ export function encodePng(image: SkImage): Uint8Array {
   return image.encodeToBytes(ImageFormat.PNG);
 }
 
-/** `quality` is 0 to 100. */
-export function encodeJpeg(image: SkImage, quality: number): Uint8Array {
-  return image.encodeToBytes(ImageFormat.JPEG, quality);
+/** Disposes `image`. */
+export function convertToDataUri(image: SkImage): string {
+  return runInDisposalScope((track) => `data:image/png;base64,${track(image).encodeToBase64()}`);
 }

@@ -1,4 +1,5 @@
-import { OUTLINE_POINT_RATIO, type StickerStyle } from '../domain/stickerStyle';
+import { getOutlineWidth } from '../domain/placementFootprint';
+import { type StickerStyle } from '../domain/stickerStyle';
 import { runInDisposalScope } from './disposalScope';
 import { STICKER_FILTERS } from './filters/stickerFilters';
 import { createHitMask, type HitMask } from './hitMask';
@@ -26,13 +27,12 @@ export interface StickerRenderOptions {
 /** The resolution of the silhouette from which the hit mask and the shadows are made. */
 const SILHOUETTE_EDGE_PX = 80;
 
-function getOutlineWidth({ outlineColor, outlineWidth }: StickerStyle): number {
-  return outlineColor === null ? 0 : outlineWidth * OUTLINE_POINT_RATIO * STICKER_EDGE_UNITS;
-}
-
 /** Returns how far the opaque border extends beyond the silhouette, in sticker units. */
 export function getBorderWidth(style: StickerStyle): number {
-  return Math.max(getOutlineWidth(style), STICKER_FILTERS[style.filter].minBorderWidth);
+  return Math.max(
+    getOutlineWidth(style, STICKER_EDGE_UNITS),
+    STICKER_FILTERS[style.filter].minBorderWidth,
+  );
 }
 
 /** Returns the margin around the stored image that contains everything drawn, in sticker units. */
@@ -42,7 +42,7 @@ export function getFacePadding(style: StickerStyle): number {
 
 function renderFace(source: StickerSource, style: StickerStyle, edgePx: number): Layer {
   const grid = { frame: source.artwork.bounds, padding: getFacePadding(style), edgePx };
-  const outlineColor = getOutlineWidth(style) > 0 ? style.outlineColor : null;
+  const outlineColor = getOutlineWidth(style, STICKER_EDGE_UNITS) > 0 ? style.outlineColor : null;
   const borderWidth = getBorderWidth(style);
   return renderLayer(grid, (canvas, track) =>
     STICKER_FILTERS[style.filter].draw(canvas, { source, grid, outlineColor, borderWidth, track }),

@@ -17,9 +17,10 @@ import {
   waitForView,
 } from '../../../test/captureHelpers';
 import type { FakeServices } from '../../../test/createFakeServices';
-import { buildImage, createPaint } from '../../../test/cutoutHelpers';
+import { buildImage } from '../../../test/cutoutHelpers';
 import { encodeOrientedJpeg } from '../../../test/exifPhotos';
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { createPaint } from '../../../test/renderingHelpers';
 import { readSample } from '../../../test/samples';
 import type { CollectionSeed } from '../../../test/seedCollection';
 import { encodePng } from '../../rendering/skiaImage';

@@ -20,7 +20,8 @@ import { ZoomButton } from './controls/ZoomButton';
 import { EditorSheets } from './sheets/EditorSheets';
 import { useSheets } from './sheets/useSheets';
 import { useEditorSession } from './state/useEditorSession';
-import { useEditorLayout, useFraming } from './useFraming';
+import { useEditorLayout } from './useEditorLayout';
+import { useFraming } from './useFraming';
 
 const NARROW_SCREEN_WIDTH = 360;
 const SEED_COUNT = 2 ** 31;

@@ -1,7 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { BoardAspect } from '../../domain/board';
 import {
   constrainViewport,
   getRectCenter,
@@ -9,9 +7,7 @@ import {
   zoomViewport,
   type Viewport,
 } from '../../domain/viewport';
-import { useBottomInset } from '../../ui/useBottomInset';
 import {
-  computeEditorLayout,
   frameBoardAboveSheet,
   framePlacementAboveSheet,
   type EditorLayout,
@@ -22,16 +18,6 @@ import { selectSelectedPlacement, type EditorStore } from './state/editorStore';
 
 const FIT_VIEWPORT = { x: 0, y: 0, zoom: MIN_ZOOM };
 const TOGGLED_ZOOM = 2;
-
-export function useEditorLayout(aspect: BoardAspect): EditorLayout {
-  const { width, height } = useSafeAreaFrame();
-  const { top } = useSafeAreaInsets();
-  const bottom = useBottomInset();
-  return useMemo(
-    () => computeEditorLayout({ width, height }, { top, bottom }, aspect),
-    [width, height, top, bottom, aspect],
-  );
-}
 
 function frameAboveSheet(store: EditorStore, layout: EditorLayout, sheet: OpenSheet): Framing {
   const state = store.getState();

@@ -1,3 +1,5 @@
+import { formatAppLink } from '../../domain/appLink';
+
 /** Must equal the widget's `name` in app.config.ts. */
 export const BOARD_WIDGET_NAME = 'BoardWidget';
 
@@ -15,6 +17,6 @@ export interface BoardWidgetProps {
 /** Shown until the first launch, when no translation or image file exists yet. */
 export const INITIAL_PROPS: BoardWidgetProps = {
   kind: 'unset',
-  url: 'stickerboard://widget',
+  url: formatAppLink({ kind: 'widget' }),
   label: 'Sticker Board',
 };

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -8,6 +7,7 @@ import { truncateCharacters } from '../../../domain/text';
 import { useUpdateStickerDetails } from '../../../queries/useStickerMutations';
 import { useBackButton } from '../../../ui/useBackButton';
 import { useErrorToast } from '../../../ui/useErrorToast';
+import { useGoBack } from '../../../ui/useGoBack';
 
 type BatchDetails = Pick<StickerDetails, 'shop' | 'acquiredOn' | 'tags'>;
 
@@ -15,17 +15,13 @@ const EMPTY_DETAILS: BatchDetails = { shop: '', acquiredOn: null, tags: [] };
 
 /** The state of the batch form. Leaving with unsaved input asks first, and a failed save keeps it. */
 export function useBatchDetails(stickerIds: string[]) {
-  const navigation = useNavigation();
+  const closeForm = useGoBack();
   const { showStorageError } = useErrorToast();
   const updateStickerDetails = useUpdateStickerDetails();
   const [details, setDetails] = useState(EMPTY_DETAILS);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const hasInput = !isEqual(details, EMPTY_DETAILS);
 
-  const closeForm = () => {
-    // The second tap of a double tap arrives after the route has been removed.
-    if (navigation.isFocused()) navigation.goBack();
-  };
   const requestClose = () => {
     Keyboard.dismiss();
     if (hasInput) setIsConfirmingDiscard(true);

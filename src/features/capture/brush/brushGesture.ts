@@ -1,13 +1,9 @@
 import type { BrushStroke } from '../../../cutout/subject';
 import { clampNumber } from '../../../domain/clampNumber';
-import type { Point, Size } from '../../../domain/placementGeometry';
+import type { Size } from '../../../domain/placementGeometry';
+import { omitTouches, updateTouches, type Touch } from '../../../domain/touches';
 import { getTouchMotion } from '../../../domain/touchMotion';
 import { alignViewport, projectToBoard, type Viewport } from '../../../domain/viewport';
-
-/** A finger, in stage points. */
-interface Touch extends Point {
-  id: number;
-}
 
 export interface Brush {
   mode: BrushStroke['mode'];
@@ -70,9 +66,7 @@ export function moveTouches(
   'worklet';
   const { stroke, viewport } = gesture;
   if (gesture.touches.length === 0) return gesture;
-  const touches = gesture.touches.map(
-    (touch) => movedTouches.find(({ id }) => id === touch.id) ?? touch,
-  );
+  const touches = updateTouches(gesture.touches, movedTouches);
   if (stroke === null) {
     return { touches, stroke, viewport: moveViewport(viewport, gesture.touches, touches, limits) };
   }
@@ -83,8 +77,6 @@ export function moveTouches(
 /** Lifting a finger ends `gesture.stroke`, which the caller commits. */
 export function removeTouches(gesture: BrushGesture, liftedTouches: Touch[]): BrushGesture {
   'worklet';
-  const touches = gesture.touches.filter(
-    (touch) => !liftedTouches.some(({ id }) => id === touch.id),
-  );
+  const touches = omitTouches(gesture.touches, liftedTouches);
   return { touches, stroke: null, viewport: gesture.viewport };
 }

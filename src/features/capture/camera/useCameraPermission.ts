@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { queryKeys } from '../../../queries/queryKeys';
 import type { Camera, CameraPermission } from '../../../services/camera';
 import { useServices } from '../../../services/useServices';
 import { useAppStateListener } from '../../../ui/useAppStateListener';
@@ -13,7 +14,7 @@ async function resolvePermission(camera: Camera): Promise<CameraPermission> {
 export function useCameraPermission() {
   const { camera } = useServices();
   const { data, isError, refetch } = useQuery({
-    queryKey: ['cameraPermission'],
+    queryKey: queryKeys.cameraPermission,
     queryFn: () => resolvePermission(camera),
     gcTime: 0,
   });

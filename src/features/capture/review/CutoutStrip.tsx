@@ -7,8 +7,7 @@ import type { SkImage } from 'react-native-skia';
 import { StickerImage } from '../../../components/StickerImage';
 import { drawSubject } from '../../../cutout/drawSubject';
 import { getEditedBounds } from '../../../cutout/encodeCutout';
-import { runInDisposalScope } from '../../../rendering/disposalScope';
-import { limitLongEdge, renderImage } from '../../../rendering/skiaImage';
+import { convertToDataUri, limitLongEdge, renderImage } from '../../../rendering/skiaImage';
 import { Text } from '../../../ui/Text';
 import { radii, shadows, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -27,19 +26,17 @@ function renderTileImage(image: SkImage, { subject, strokes }: DraftCutout): str
     { widthPx: bounds.width, heightPx: bounds.height },
     TILE_IMAGE_EDGE_PX,
   );
-  return runInDisposalScope((track) => {
-    const tileImage = renderImage(
-      size,
-      (canvas) => {
-        canvas.scale(size.widthPx / bounds.width, size.heightPx / bounds.height);
-        canvas.translate(-bounds.x, -bounds.y);
-        drawSubject(canvas, image, subject, strokes.present);
-      },
-      // The result is small, so uploading the photo to the GPU would cost more than it saves.
-      'cpu',
-    );
-    return `data:image/png;base64,${track(tileImage).encodeToBase64()}`;
-  });
+  const tileImage = renderImage(
+    size,
+    (canvas) => {
+      canvas.scale(size.widthPx / bounds.width, size.heightPx / bounds.height);
+      canvas.translate(-bounds.x, -bounds.y);
+      drawSubject(canvas, image, subject, strokes.present);
+    },
+    // The result is small, so uploading the photo to the GPU would cost more than it saves.
+    'cpu',
+  );
+  return convertToDataUri(tileImage);
 }
 
 /** The included cutouts as they will be saved. A tap opens the brush on one. */

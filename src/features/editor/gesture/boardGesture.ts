@@ -1,5 +1,5 @@
 import type { PlacementTransform } from '../../../domain/placement';
-import type { Point } from '../../../domain/placementGeometry';
+import { omitTouches, updateTouches, type Touch } from '../../../domain/touches';
 import { computeGestureTransform } from './placementGesture';
 import type { Handle, SizedPlacement } from '../../../domain/selectionFrame';
 import { NO_GUIDES, type Guides } from '../../../domain/snapping';
@@ -14,11 +14,6 @@ import {
 
 /** A touch that moves less than this is a tap. */
 const TAP_SLOP_PT = 5;
-
-/** In screen points. */
-export interface Touch extends Point {
-  id: number;
-}
 
 interface TouchState {
   /** The touches when a finger was last added or removed. */
@@ -129,9 +124,7 @@ export function moveTouches(
   { layout, viewport }: Pick<TouchContext, 'layout' | 'viewport'>,
 ): BoardGesture {
   'worklet';
-  const touches = gesture.touches.map(
-    (touch) => movedTouches.find(({ id }) => id === touch.id) ?? touch,
-  );
+  const touches = updateTouches(gesture.touches, movedTouches);
   const start = gesture.startTouches[0];
   const distance = Math.hypot(touches[0].x - start.x, touches[0].y - start.y);
   const moved = { ...gesture, touches, isTap: gesture.isTap && distance < TAP_SLOP_PT };
@@ -143,8 +136,6 @@ export function moveTouches(
 /** Returns null if no touch remains, which ends the gesture. */
 export function removeTouches(gesture: BoardGesture, liftedTouches: Touch[]): BoardGesture | null {
   'worklet';
-  const touches = gesture.touches.filter(
-    (touch) => !liftedTouches.some(({ id }) => id === touch.id),
-  );
+  const touches = omitTouches(gesture.touches, liftedTouches);
   return touches.length === 0 ? null : rebaseGesture(gesture, touches);
 }

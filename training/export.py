@@ -7,7 +7,8 @@ import torch
 
 from model import StickerNetwork
 
-EXPORT_SIZE_PX = 256
+# Equal to MODEL_INPUT_SIZE_PX in the app.
+EXPORT_SIZE_PX = 224
 
 
 def export_onnx(checkpoint_path: Path, output_path: Path, input_size: int = EXPORT_SIZE_PX) -> None:

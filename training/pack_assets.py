@@ -16,7 +16,7 @@ from pathlib import Path
 import cairosvg
 from PIL import Image
 
-ICON_SIZE = 256
+ICON_SIZE_PX = 256
 ALLOWED_LICENCES = {"Apache-2.0", "MIT", "CC0-1.0", "OFL-1.1"}
 # twemoji, fluent-emoji*, game-icons and hex-stickers are reserved for evaluation.
 ICON_COUNT_LIMITS = {
@@ -58,7 +58,7 @@ def load_icon_documents(package_directory: Path, count_limit: int) -> list[str]:
     for name in random.Random(0).sample(names, min(count_limit, len(names))):
         icon = {"left": 0, "top": 0, "width": 16, "height": 16, **icon_set}
         icon.update(icon_set["icons"][name])
-        scale = ICON_SIZE / max(icon["width"], icon["height"])
+        scale = ICON_SIZE_PX / max(icon["width"], icon["height"])
         documents.append(
             '<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" '
             f'width="{round(icon["width"] * scale)}" height="{round(icon["height"] * scale)}" '

@@ -10,7 +10,7 @@ import numpy as np
 from PIL import Image, ImageDraw, ImageFont
 
 from .assets import Assets, decode_image
-from .images import FloatImage, Mask, blend_images, fill_image, scale_brightness
+from .images import FloatImage, Mask, blend_images, create_solid_image, scale_brightness
 from .sampling import sample_boolean, sample_ink_color
 from .surfaces import (
     create_pattern_surface,
@@ -18,9 +18,9 @@ from .surfaces import (
 )
 from .textures import warp_randomly
 
-STICKER_SIZE = 352
-STICKER_SHAPE = (STICKER_SIZE, STICKER_SIZE)
-CENTER = STICKER_SIZE / 2
+STICKER_SIZE_PX = 352
+STICKER_SHAPE = (STICKER_SIZE_PX, STICKER_SIZE_PX)
+CENTER_PX = STICKER_SIZE_PX / 2
 
 
 def sample_word() -> str:
@@ -73,15 +73,15 @@ def draw_layer(
     interpolation = cv2.INTER_AREA if scale < 0.7 else cv2.INTER_LINEAR
     resized = cv2.resize(premultiplied, (width, height), interpolation=interpolation)
     resized = resized.astype(np.float32) / 255
-    left = int(np.clip(CENTER + offset[0] - width / 2, 0, STICKER_SIZE - width))
-    top = int(np.clip(CENTER + offset[1] - height / 2, 0, STICKER_SIZE - height))
+    left = int(np.clip(CENTER_PX + offset[0] - width / 2, 0, STICKER_SIZE_PX - width))
+    top = int(np.clip(CENTER_PX + offset[1] - height / 2, 0, STICKER_SIZE_PX - height))
     region = canvas[top : top + height, left : left + width]
     region[:] = resized + region * (1 - resized[..., 3:])
 
 
 def create_artwork(assets: Assets, width: float, height: float) -> FloatImage:
     """Return premultiplied RGBA artwork centred in a width x height box."""
-    canvas = np.zeros((STICKER_SIZE, STICKER_SIZE, 4), np.float32)
+    canvas = np.zeros((STICKER_SIZE_PX, STICKER_SIZE_PX, 4), np.float32)
     layouts = ["icon", "text", "captioned", "horizontal", "collage"]
     match random.choices(layouts, [46, 17, 17, 8, 12])[0]:
         case "icon":
@@ -120,14 +120,14 @@ def composite_artwork(base: FloatImage, artwork: FloatImage) -> FloatImage:
     return base - visible_base + color
 
 
-def draw_circular_text(assets: Assets, color: FloatImage, radius: float) -> FloatImage:
+def add_circular_text(assets: Assets, color: FloatImage, radius: float) -> FloatImage:
     text_height = randint(14, 36)
-    polar = np.zeros((900, int(CENTER)), np.uint8)
+    polar = np.zeros((900, int(CENTER_PX)), np.uint8)
     for start in (0, 450):
         text = cv2.resize(render_text(assets, 1), (randint(220, 430), text_height))
         polar[start : start + text.shape[1], int(radius) - text_height : int(radius)] = text[::-1].T
     flags = cv2.WARP_INVERSE_MAP | cv2.INTER_LINEAR | cv2.WARP_FILL_OUTLIERS
-    coverage = cv2.warpPolar(polar, color.shape[:2], (CENTER, CENTER), CENTER, flags)
+    coverage = cv2.warpPolar(polar, color.shape[:2], (CENTER_PX, CENTER_PX), CENTER_PX, flags)
     return blend_images(color, sample_ink_color(), coverage.astype(np.float32) / 255)
 
 
@@ -136,9 +136,9 @@ def create_dense_pattern(assets: Assets) -> FloatImage:
     color = sample_ink_color()
     if sample_boolean(0.65):
         create_pattern = choice([create_pattern_surface] * 2 + [create_stone_surface])
-        return create_pattern(assets, color)[:STICKER_SIZE, :STICKER_SIZE].clip(0, 1)
+        return create_pattern(assets, color)[:STICKER_SIZE_PX, :STICKER_SIZE_PX].clip(0, 1)
     artwork = np.zeros((*STICKER_SHAPE, 4), np.float32)
     draw_layer(artwork, create_icon_layer(assets), (340, 340))
-    tile = composite_artwork(fill_image(color, STICKER_SHAPE), artwork)
+    tile = composite_artwork(create_solid_image(color, STICKER_SHAPE), artwork)
     tile = cv2.resize(tile, (randint(16, 56),) * 2, interpolation=cv2.INTER_AREA)
-    return warp_randomly(tile, 1, STICKER_SIZE)
+    return warp_randomly(tile, 1, STICKER_SIZE_PX)

@@ -13,7 +13,7 @@ from numpy.typing import NDArray
 
 from .assets import Assets
 from .distractors import draw_distractors, draw_hand
-from .images import FloatImage, fill_image
+from .images import FloatImage, create_solid_image
 from .layouts import (
     draw_close_up,
     draw_crop,
@@ -39,7 +39,7 @@ from .surfaces import (
     create_fabric_surface,
     create_plain_surface,
     create_surface,
-    create_texture_surface,
+    create_tinted_texture_surface,
 )
 
 
@@ -61,7 +61,7 @@ def match_surface_color(scene: Scene, sticker: FloatImage) -> None:
     target += np.random.normal(0, 0.012, 3).astype(np.float32) + uniform(-0.03, 0.04)
     contrast = sample_log_uniform(0.1, 0.8)
     offset = target - np.array(cv2.mean(scene.image)[:3], np.float32) * contrast
-    scene.image = (scene.image * contrast + fill_image(offset)).clip(0, 1)
+    scene.image = (scene.image * contrast + create_solid_image(offset)).clip(0, 1)
 
 
 def compose_general_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Scene:
@@ -86,7 +86,7 @@ def compose_low_contrast_scene(assets: Assets, recent_stickers: list[FloatImage]
     color = compute_border_color(sticker) * 0.955
     color += choice([-1, -1, 1]) * uniform(0.005, 0.08) + np.random.normal(0, 0.008, 3)
     create_base = choice(
-        [create_plain_surface] * 2 + [create_texture_surface, create_fabric_surface]
+        [create_plain_surface] * 2 + [create_tinted_texture_surface, create_fabric_surface]
     )
     scene = Scene(assets, create_base(assets, color.clip(0.02, 1)).clip(0, 1))
     draw_single_sticker(scene, sticker, recent_stickers)
@@ -96,7 +96,7 @@ def compose_low_contrast_scene(assets: Assets, recent_stickers: list[FloatImage]
 def compose_pale_group_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Scene:
     """Mostly white stickers on a pale surface, such as a silver lid or floor tiles."""
     color = sample_hsv((0, 1), (0, 0.1), (0.55, 0.88))
-    create_base = choice([create_plain_surface] * 3 + [create_texture_surface])
+    create_base = choice([create_plain_surface] * 3 + [create_tinted_texture_surface])
     scene = Scene(assets, create_base(assets, color).clip(0, 1))
     draw_distractors(scene)
     candidates = random.choices(recent_stickers, k=14)
@@ -107,7 +107,7 @@ def compose_pale_group_scene(assets: Assets, recent_stickers: list[FloatImage]) 
 
 
 def compose_tight_crop_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Scene:
-    """A sticker whose border touches the frame."""
+    """A sticker whose border touches or nearly touches the frame."""
     scene = Scene(assets, create_surface(assets))
     sticker = create_bordered_sticker(assets, sample_border_color(), 0.75)
     draw_close_up(scene, sticker, uniform(0.84, 1.02))
@@ -141,7 +141,7 @@ def compose_flat_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Sce
         sample_surface_color(),
     ]
     color = choice(colors)
-    scene = Scene(assets, fill_image(color), is_photographed=False)
+    scene = Scene(assets, create_solid_image(color), is_photographed=False)
     draw_random_layout(scene, recent_stickers)
     return scene
 

@@ -9,7 +9,7 @@ import numpy as np
 
 from .artwork import create_icon_layer, render_text
 from .geometry import compute_box_depth, rotate_grid
-from .images import SCENE_SHAPE, blend_images, blur_image, fill_image, scale_brightness
+from .images import blend_images, blur_image, create_solid_image, scale_brightness
 from .sampling import (
     sample_black,
     sample_boolean,
@@ -46,16 +46,20 @@ def draw_keyboard(scene: Scene) -> None:
         scene.draw_distractor(sample_surface_color(), region, 2)
     key_color = choice([sample_black, sample_black, sample_white])()
     legends = (create_noise(150, 150) * 2).clip(0, 1) * (keys > pitch * 0.3)
-    scene.draw_distractor(blend_images(fill_image(key_color), 1 - key_color, legends), keys, 1)
+    scene.draw_distractor(
+        blend_images(create_solid_image(key_color), 1 - key_color, legends), keys, 1
+    )
     if sample_boolean(0.5):  # A trackpad.
         depth = compute_box_depth(*trackpad_axes, pitch * 6, pitch * 3.6, pitch * 0.2)
         gain = 1 + uniform(-0.15, 0.15) * depth.clip(0, 1) - 0.4 * np.exp(-np.abs(depth))
         scene.image = scale_brightness(scene.image, gain)
 
 
-def draw_hand(scene: Scene, palm_center: np.ndarray, angle: float, finger_count: int) -> None:
+def draw_hand(
+    scene: Scene, palm_center: np.ndarray, angle_radians: float, finger_count: int
+) -> None:
     scale = uniform(70, 150)
-    u, v = rotate_grid(palm_center, angle)
+    u, v = rotate_grid(palm_center, angle_radians)
     depth = compute_box_depth(u, v, scale * 1.9, scale * 1.7, scale * 0.6)
     depth = np.maximum(depth, compute_box_depth(u + scale * 2, v, scale * 4, scale * 1.2, 20))
     for index in random.sample(range(5), finger_count):
@@ -93,31 +97,33 @@ def draw_clutter(scene: Scene) -> None:
         depth = compute_box_depth(u, v, width * choice([1, 2]), width, radius)
         if sample_boolean(0.25):
             depth = np.minimum(depth, uniform(6, 25) - depth)
-    color = blend_images(fill_image(sample_ink_color()), sample_ink_color(), u - uniform(20, 250))
+    color = blend_images(
+        create_solid_image(sample_ink_color()), sample_ink_color(), u - uniform(20, 250)
+    )
     relief = cv2.Sobel(np.minimum(depth, uniform(3, 25)), -1, 1, 0) * uniform(0.01, 0.05)
     gain = 0.9 + blur_image(relief, 1.5) + 0.1 * create_noise(6, 6)
     scene.draw_distractor(scale_brightness(color, gain), depth, uniform(2, 10))
 
 
-def draw_surface_marks(scene: Scene) -> None:
-    """Small print, an embossed logo or dirt that belongs to the surface."""
-    kind = choice(["text", "logo", "dirt"])
-    if kind == "dirt":
-        coverage = (create_noise(60, 60) - uniform(2.2, 3)).clip(0, 0.3) * 3
-    else:
-        if kind == "text":
-            mark, extent = render_text(scene.assets, randint(1, 4)), uniform(30, 90)
-        else:
-            mark, extent = create_icon_layer(scene.assets)[..., 3], uniform(25, 60)
-        transform = cv2.getRotationMatrix2D((0, 0), gauss(0, 10), extent / max(mark.shape))
-        transform[:, 2] = (
-            scene.placement_center - extent / 2 if kind == "logo" else sample_point(0.5)
-        )
-        coverage = cv2.warpAffine(
-            blur_image(mark.astype(np.float32) / 255, 2), transform, SCENE_SHAPE
-        )
+def draw_dirt(scene: Scene) -> None:
+    coverage = (create_noise(60, 60) - uniform(2.2, 3)).clip(0, 0.3) * 3
     color = choice([sample_black, sample_white])()
     scene.image = blend_images(scene.image, color, coverage * uniform(0.15, 0.8))
+
+
+def draw_small_print(scene: Scene) -> None:
+    text = render_text(scene.assets, randint(1, 4))
+    transform = cv2.getRotationMatrix2D((0, 0), gauss(0, 10), uniform(30, 90) / max(text.shape))
+    transform[:, 2] = sample_point(0.5)
+    scene.draw_mark(text, transform, uniform(0.15, 0.8))
+
+
+def draw_logo(scene: Scene) -> None:
+    """Draw a maker's monochrome logo at the centre of the placement area."""
+    logo, extent = create_icon_layer(scene.assets)[..., 3], uniform(25, 60)
+    transform = cv2.getRotationMatrix2D((0, 0), gauss(0, 10), extent / max(logo.shape))
+    transform[:, 2] = scene.placement_center - extent / 2
+    scene.draw_mark(logo, transform, uniform(0.15, 1))
 
 
 def draw_distractors(scene: Scene) -> None:
@@ -126,7 +132,7 @@ def draw_distractors(scene: Scene) -> None:
     if sample_boolean(0.1):
         draw_keyboard(scene)
     if sample_boolean(0.2):
-        draw_surface_marks(scene)
+        choice([draw_dirt, draw_small_print, draw_logo])(scene)
     if sample_boolean(0.07):
         draw_hand(scene, sample_point(0.2), uniform(0, 2 * math.pi), 5)
     for _ in range(choice([0] * 6 + [1, 1, 3])):

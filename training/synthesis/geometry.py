@@ -5,14 +5,16 @@ import math
 import cv2
 import numpy as np
 
-from .images import SCENE_SIZE, FloatImage, Mask
+from .images import SCENE_SIZE_PX, FloatImage, Mask
 
-GRID_Y, GRID_X = np.mgrid[:SCENE_SIZE, :SCENE_SIZE].astype(np.float32)
+GRID_Y, GRID_X = np.mgrid[:SCENE_SIZE_PX, :SCENE_SIZE_PX].astype(np.float32)
 
 
-def rotate_grid(center: np.ndarray, angle: float) -> tuple[FloatImage, FloatImage]:
+def rotate_grid(center: np.ndarray, angle_radians: float) -> tuple[FloatImage, FloatImage]:
     x, y = GRID_X - float(center[0]), GRID_Y - float(center[1])
-    return x * math.cos(angle) + y * math.sin(angle), y * math.cos(angle) - x * math.sin(angle)
+    return x * math.cos(angle_radians) + y * math.sin(angle_radians), y * math.cos(
+        angle_radians
+    ) - x * math.sin(angle_radians)
 
 
 def compute_box_depth(

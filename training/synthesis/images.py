@@ -7,18 +7,18 @@ from numpy.typing import NDArray
 FloatImage = NDArray[np.floating]
 Mask = NDArray[np.uint8]
 
-SCENE_SIZE = 384
-SCENE_SHAPE = (SCENE_SIZE, SCENE_SIZE)
+SCENE_SIZE_PX = 384
+SCENE_SHAPE = (SCENE_SIZE_PX, SCENE_SIZE_PX)
 
 
-def fill_image(color: FloatImage, shape: tuple[int, ...] = SCENE_SHAPE) -> FloatImage:
+def create_solid_image(color: FloatImage, shape: tuple[int, ...] = SCENE_SHAPE) -> FloatImage:
     return np.repeat(np.tile(color.astype(np.float32), (1, shape[1], 1)), shape[0], axis=0)
 
 
 def blend_images(base: FloatImage, overlay: FloatImage, alpha: FloatImage) -> FloatImage:
     """Composite overlay (an image or a colour) over base with per-pixel alpha."""
     if overlay.ndim == 1:
-        overlay = fill_image(overlay, base.shape)
+        overlay = create_solid_image(overlay, base.shape)
     alpha = np.clip(alpha, 0, 1).astype(np.float32, copy=False)
     return cv2.blendLinear(base, overlay, 1 - alpha, alpha)
 

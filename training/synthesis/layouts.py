@@ -8,7 +8,7 @@ import cv2
 import numpy as np
 
 from .geometry import compute_box_depth, compute_convex_hull, rotate_grid
-from .images import SCENE_SHAPE, SCENE_SIZE, FloatImage, Mask
+from .images import SCENE_SHAPE, SCENE_SIZE_PX, FloatImage, Mask
 from .sampling import sample_boolean, sample_hsv, sample_log_uniform, sample_point, sample_white
 from .scene import Scene
 from .surfaces import create_plain_surface
@@ -18,29 +18,29 @@ def draw_close_up(scene: Scene, sticker: FloatImage, frame_share: float) -> None
     """Draw one sticker that spans frame_share of the frame on both axes, as in a cropped photo."""
     size = np.array(sticker.shape[1::-1])
     scene.axis_scale = np.minimum(size.max() / size, 2) * np.random.uniform(0.92, 1, 2)
-    extent = SCENE_SIZE * frame_share
+    extent = SCENE_SIZE_PX * frame_share
     if sticker[..., 3].mean() > 0.82:  # A rectangle would hide the whole surface.
         extent *= 0.88
-    transform = scene.sample_transform(sticker, extent, sample_point(0.03), gauss(0, 4))
+    transform = scene.compute_transform(sticker, extent, sample_point(0.03), gauss(0, 4))
     scene.draw_sticker(sticker, transform, sample_log_uniform(0.3, 5))
 
 
 def draw_crop(scene: Scene, sticker: FloatImage, neighbors: list[FloatImage]) -> None:
-    """Frame sticker as the second pass does: its bounding box plus 20% on each side."""
-    angle = gauss(0, 15) if sample_boolean(0.7) else uniform(0, 360)
-    rotation = cv2.getRotationMatrix2D((0, 0), angle, 1)[:, :2]
+    """Frame sticker as the second pass does: its box plus 20% of the long edge on each side."""
+    angle_degrees = gauss(0, 15) if sample_boolean(0.7) else uniform(0, 360)
+    rotation = cv2.getRotationMatrix2D((0, 0), angle_degrees, 1)[:, :2]
     outline = compute_convex_hull((sticker[..., 3] > 0.5).astype(np.uint8))[:, 0]
     points = outline @ rotation.T
     minimum, maximum = points.min(0), points.max(0)
-    scale = SCENE_SIZE * np.random.uniform(0.62, 0.73, 2) / (maximum - minimum)
-    scale = np.minimum(scale, scale.min() * 3)
+    size = maximum - minimum
+    scale = SCENE_SIZE_PX * np.random.uniform(0.85, 1.02, 2) / (size + 0.4 * size.max())
     translation = sample_point(0.03) - scale * (minimum + maximum) / 2
     transform = np.c_[rotation * scale[:, None], translation]
     elevation = sample_log_uniform(0.3, 4)
     for neighbor in neighbors:
         direction = uniform(0, 2 * math.pi)
         offset = np.array([math.cos(direction), math.sin(direction)])
-        offset *= SCENE_SIZE * uniform(0.68, 0.8) / np.abs(offset).max()
+        offset *= SCENE_SIZE_PX * uniform(0.68, 0.8) / np.abs(offset).max()
         shifted = transform + np.c_[np.zeros((2, 2)), offset]
         scene.draw_sticker(neighbor, shifted, elevation)
     scene.draw_sticker(sticker, transform, elevation)
@@ -53,7 +53,7 @@ def draw_stickers(scene: Scene, stickers: list[FloatImage]) -> None:
     base_extent = uniform(0.6, 1.25) * 2 * scene.placement_radius / math.sqrt(count)
     if count == 1:
         base_extent = choice([uniform(45, 170), uniform(150, 330), uniform(220, 400)])
-        base_extent *= scene.placement_radius / (SCENE_SIZE * 0.46)
+        base_extent *= scene.placement_radius / (SCENE_SIZE_PX * 0.46)
     elif allow_overlap and sample_boolean(0.5):  # A dense collage.
         base_extent *= 1.5
         allow_cropping = True
@@ -70,8 +70,8 @@ def draw_stickers(scene: Scene, stickers: list[FloatImage]) -> None:
             margin = extent * scene.axis_scale * (0.15 if allow_cropping else 0.42)
             spread = (scene.placement_radius - margin).clip(8)
             center = scene.placement_center + np.random.uniform(-spread, spread)
-            angle = gauss(0, 12) if sample_boolean(0.65) else uniform(0, 360)
-            transform = scene.sample_transform(sticker, extent, center, angle)
+            angle_degrees = gauss(0, 12) if sample_boolean(0.65) else uniform(0, 360)
+            transform = scene.compute_transform(sticker, extent, center, angle_degrees)
             coverage = cv2.warpAffine(alpha, transform, SCENE_SHAPE, flags=cv2.INTER_NEAREST)
             overlap = cv2.countNonZero(coverage & occupied)
             if overlap <= allow_overlap * 0.35 * cv2.countNonZero(coverage):
@@ -81,8 +81,8 @@ def draw_stickers(scene: Scene, stickers: list[FloatImage]) -> None:
         if count <= 3 and sample_boolean(0.1):  # A stack of identical stickers.
             step, angle_step = np.random.normal(0, extent * 0.03, 2), gauss(0, 5)
             for index in range(randint(1, 5), 0, -1):
-                pose = (center + step * index, angle + angle_step * index)
-                scene.draw_sticker(sticker, scene.sample_transform(sticker, extent, *pose), 1)
+                pose = (center + step * index, angle_degrees + angle_step * index)
+                scene.draw_sticker(sticker, scene.compute_transform(sticker, extent, *pose), 1)
         scene.draw_sticker(sticker, transform, elevation * uniform(0.6, 1.4))
 
 
@@ -103,7 +103,7 @@ def draw_sticker_sheet(scene: Scene, stickers: list[FloatImage]) -> None:
         position = center + rotation @ ((cell + np.random.uniform(-0.08, 0.08, 2)) * cell_size)
         extent = (cell_size / scene.axis_scale).min() * uniform(0.65, 0.95)
         sticker = choice(stickers)
-        transform = scene.sample_transform(sticker, extent, position, gauss(0, 10))
+        transform = scene.compute_transform(sticker, extent, position, gauss(0, 10))
         scene.draw_sticker(sticker, transform, 0.2)
 
 

@@ -8,7 +8,7 @@ from random import choice, uniform
 import numpy as np
 
 from .images import (
-    SCENE_SIZE,
+    SCENE_SIZE_PX,
     FloatImage,
 )
 
@@ -22,7 +22,7 @@ def sample_log_uniform(minimum: float, maximum: float) -> float:
 
 
 def sample_point(spread: float) -> np.ndarray:
-    return (0.5 + np.random.uniform(-spread, spread, 2)) * SCENE_SIZE
+    return (0.5 + np.random.uniform(-spread, spread, 2)) * SCENE_SIZE_PX
 
 
 def sample_hsv(

@@ -10,14 +10,15 @@ import numpy as np
 from .assets import Assets
 from .images import (
     SCENE_SHAPE,
-    SCENE_SIZE,
+    SCENE_SIZE_PX,
     FloatImage,
+    Mask,
     blend_images,
     blur_image,
     scale_brightness,
     translate_image,
 )
-from .sampling import sample_boolean, sample_point, sample_white
+from .sampling import sample_black, sample_boolean, sample_point, sample_white
 from .textures import create_noise
 
 
@@ -27,16 +28,18 @@ class Scene:
     def __init__(self, assets: Assets, surface: FloatImage, is_photographed: bool = True) -> None:
         self.assets, self.image, self.is_photographed = assets, surface, is_photographed
         self.mask = np.zeros(SCENE_SHAPE, np.float32)
-        self.light_angle = uniform(0, 2 * math.pi)
+        self.light_angle_radians = uniform(0, 2 * math.pi)
         # Anisotropic scale caused by resizing a non-square photo to a square input.
         aspect_ratio = choice([1, 4 / 3, 4 / 3, 4 / 3, 1.5, 16 / 9, uniform(1, 2)])
         self.axis_scale = np.array(random.sample([1, 1 / aspect_ratio], 2))
-        self.placement_center, self.placement_radius = sample_point(0), SCENE_SIZE * 0.46
+        self.placement_center, self.placement_radius = sample_point(0), SCENE_SIZE_PX * 0.46
 
     def cast_shadow(
         self, image: FloatImage, alpha: FloatImage, elevation: float, strength: float
     ) -> FloatImage:
-        offset = elevation * np.array([math.cos(self.light_angle), math.sin(self.light_angle)])
+        offset = elevation * np.array(
+            [math.cos(self.light_angle_radians), math.sin(self.light_angle_radians)]
+        )
         shadow = blur_image(translate_image(alpha, offset), 0.4 + elevation * uniform(0.2, 0.8))
         variation = cv2.resize((0.8 + 0.3 * create_noise(4, 4, 16)).clip(0.1, 1), alpha.shape[::-1])
         return scale_brightness(image, 1 - strength * shadow * variation)
@@ -47,19 +50,25 @@ class Scene:
         self.image = blend_images(shadowed, color, alpha)
         self.mask *= 1 - alpha
 
-    def sample_transform(
-        self, sticker: FloatImage, extent: float, center: np.ndarray, angle: float
+    def draw_mark(self, mark: Mask, transform: np.ndarray, opacity: float) -> None:
+        """Print mark, a coverage from 0 to 255, on the surface in black or white."""
+        blurred = blur_image(mark.astype(np.float32) / 255, 2)
+        coverage = cv2.warpAffine(blurred, transform, SCENE_SHAPE) * opacity
+        self.image = blend_images(self.image, choice([sample_black, sample_white])(), coverage)
+
+    def compute_transform(
+        self, sticker: FloatImage, extent: float, center: np.ndarray, angle_degrees: float
     ) -> np.ndarray:
-        linear = cv2.getRotationMatrix2D((0, 0), angle, extent / max(sticker.shape))[:, :2]
+        linear = cv2.getRotationMatrix2D((0, 0), angle_degrees, extent / max(sticker.shape))[:, :2]
         linear = linear * self.axis_scale[:, None]
         return np.c_[linear, center - linear @ np.array(sticker.shape[1::-1]) / 2]
 
     def draw_sticker(self, sticker: FloatImage, transform: np.ndarray, elevation: float) -> None:
         height, width = sticker.shape[:2]
         corners = transform @ np.array([[0, width, 0, width], [0, 0, height, height], [1] * 4])
-        left, top = (corners.min(1) - 14).astype(np.int32).clip(0, SCENE_SIZE - 16)
+        left, top = (corners.min(1) - 14).astype(np.int32).clip(0, SCENE_SIZE_PX - 16)
         minimum_end = (left + 16, top + 16)
-        right, bottom = (corners.max(1) + 14).astype(np.int32).clip(minimum_end, SCENE_SIZE)
+        right, bottom = (corners.max(1) + 14).astype(np.int32).clip(minimum_end, SCENE_SIZE_PX)
         region = np.s_[top:bottom, left:right]
         transform = transform - [[0, 0, left], [0, 0, top]]
         while abs(np.linalg.det(transform[:, :2])) < 0.16:

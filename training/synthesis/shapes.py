@@ -6,7 +6,7 @@ from random import choice, randint, uniform
 import cv2
 import numpy as np
 
-from .artwork import CENTER, STICKER_SHAPE, STICKER_SIZE
+from .artwork import CENTER_PX, STICKER_SHAPE, STICKER_SIZE_PX
 from .geometry import compute_distance
 from .images import Mask
 from .sampling import sample_boolean, sample_log_uniform
@@ -30,8 +30,8 @@ def create_shape_mask(width: float, height: float, shape: str) -> Mask:
             waves = [0.05 * np.sin(angles * cycles + uniform(0, 7)) for cycles in range(2, 6)]
             radii = 0.8 + np.sum(waves, axis=0)
     points = np.stack([np.cos(angles) * width, np.sin(angles) * height], 1) * radii[:, None] / 2
-    mask = np.zeros((STICKER_SIZE, STICKER_SIZE), np.uint8)
-    cv2.fillPoly(mask, [(points + CENTER).astype(np.int32)], 1)
+    mask = np.zeros((STICKER_SIZE_PX, STICKER_SIZE_PX), np.uint8)
+    cv2.fillPoly(mask, [(points + CENTER_PX).astype(np.int32)], 1)
     if shape in ("rectangle", "polygon") and sample_boolean(0.6):
         radius = uniform(0.03, 0.25) * min(width, height)
         mask = (compute_distance(compute_distance(mask) < radius) < radius).astype(np.uint8)
@@ -45,7 +45,7 @@ def create_branched_mask() -> Mask:
     irregularity, taper, branch_count = choice([0, 1]), choice([0, 0.7]), randint(0, 3)
     for arm_index in range(arm_count):
         angle = 2 * math.pi * (arm_index + irregularity * uniform(-0.4, 0.4)) / arm_count
-        curvature, point = irregularity * uniform(-0.25, 0.25), np.full(2, CENTER)
+        curvature, point = irregularity * uniform(-0.25, 0.25), np.full(2, CENTER_PX)
         for segment_index in range(10):
             angle += curvature
             width = max(3, round(thickness * (1 - taper * segment_index / 10)))
@@ -59,5 +59,5 @@ def create_branched_mask() -> Mask:
     if sample_boolean(0.6):
         ring_width = choice([cv2.FILLED, round(thickness)])
         radius = randint(20, 70 if ring_width == cv2.FILLED else 160)
-        cv2.circle(mask, (int(CENTER), int(CENTER)), radius, 1, ring_width)
+        cv2.circle(mask, (int(CENTER_PX), int(CENTER_PX)), radius, 1, ring_width)
     return mask

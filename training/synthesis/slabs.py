@@ -6,14 +6,11 @@ from random import choice, gauss, randint, uniform
 import cv2
 import numpy as np
 
-from .artwork import create_icon_layer
+from .distractors import draw_logo
 from .geometry import compute_box_depth, rotate_grid
 from .images import (
-    SCENE_SHAPE,
-    SCENE_SIZE,
+    SCENE_SIZE_PX,
     FloatImage,
-    blend_images,
-    blur_image,
     scale_brightness,
 )
 from .sampling import (
@@ -53,21 +50,16 @@ def draw_slab(scene: Scene) -> None:
 
 def draw_slab_corner(scene: Scene) -> None:
     """Draw a slab with one or two edges just outside the centred sticker of a crop."""
-    edge_distances = SCENE_SIZE * np.array([uniform(0.33, 0.46), choice([1, uniform(0.33, 0.46)])])
+    edge_distances = SCENE_SIZE_PX * np.array(
+        [uniform(0.33, 0.46), choice([1, uniform(0.33, 0.46)])]
+    )
     u, v = rotate_grid(sample_point(0), randint(0, 3) * math.pi / 2 + gauss(0, 0.06))
-    u, v = u + float(SCENE_SIZE - edge_distances[0]), v + float(SCENE_SIZE - edge_distances[1])
+    u, v = (
+        u + float(SCENE_SIZE_PX - edge_distances[0]),
+        v + float(SCENE_SIZE_PX - edge_distances[1]),
+    )
     radius = sample_log_uniform(6, 90)
-    fill_slab(scene, compute_box_depth(u, v, 2 * SCENE_SIZE, 2 * SCENE_SIZE, radius))
-
-
-def draw_lid_logo(scene: Scene, center: np.ndarray) -> None:
-    """Draw a maker's logo, which is monochrome and flush with the lid."""
-    logo, extent = create_icon_layer(scene.assets)[..., 3], uniform(25, 55)
-    transform = cv2.getRotationMatrix2D((0, 0), 0, extent / max(logo.shape))
-    transform[:, 2] = center - extent / 2
-    coverage = cv2.warpAffine(blur_image(logo.astype(np.float32) / 255, 2), transform, SCENE_SHAPE)
-    color = choice([sample_black, sample_white])()
-    scene.image = blend_images(scene.image, color, coverage * uniform(0.4, 1))
+    fill_slab(scene, compute_box_depth(u, v, 2 * SCENE_SIZE_PX, 2 * SCENE_SIZE_PX, radius))
 
 
 def draw_laptop(scene: Scene, stickers: list[FloatImage]) -> None:
@@ -78,11 +70,12 @@ def draw_laptop(scene: Scene, stickers: list[FloatImage]) -> None:
     u, v = rotate_grid(center, angle)
     fill_slab(scene, compute_box_depth(u, v, size[0], size[1], uniform(4, 20)))
     if sample_boolean(0.5):
-        draw_lid_logo(scene, center)
+        scene.placement_center = center
+        draw_logo(scene)
     rotation = cv2.getRotationMatrix2D((0, 0), -math.degrees(angle), 1)[:, :2]
     for sticker in stickers:
         extent = (size / scene.axis_scale).min() * uniform(0.2, 0.45)
         max_offset = (size - extent * scene.axis_scale) / 2 - 2
         position = center + rotation @ (max_offset * np.random.uniform(-1.5, 1.5, 2).clip(-1, 1))
-        transform = scene.sample_transform(sticker, extent, position, gauss(0, 14))
+        transform = scene.compute_transform(sticker, extent, position, gauss(0, 14))
         scene.draw_sticker(sticker, transform, 0.3)

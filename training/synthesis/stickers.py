@@ -9,12 +9,12 @@ import numpy as np
 
 from .artwork import (
     STICKER_SHAPE,
-    STICKER_SIZE,
+    STICKER_SIZE_PX,
+    add_circular_text,
     composite_artwork,
     create_artwork,
     create_dense_pattern,
     create_icon_layer,
-    draw_circular_text,
     draw_layer,
 )
 from .assets import Assets
@@ -25,19 +25,19 @@ from .geometry import (
     compute_solidity,
     fill_holes,
 )
-from .images import FloatImage, Mask, blend_images, blur_image, fill_image, scale_brightness
+from .images import FloatImage, Mask, blend_images, blur_image, create_solid_image, scale_brightness
 from .sampling import sample_boolean, sample_border_color, sample_ink_color, sample_log_uniform
 from .shapes import create_branched_mask, create_shape_mask
 from .textures import create_noise, crop_texture
 
-ARTWORK_EXTENT = 270
+ARTWORK_EXTENT_PX = 270
 MIN_AREA_PX = 5000
 
 
 def create_die_cut_sticker(
     assets: Assets, border_color: FloatImage | None = None
 ) -> tuple[FloatImage, Mask]:
-    artwork = create_artwork(assets, ARTWORK_EXTENT, ARTWORK_EXTENT)
+    artwork = create_artwork(assets, ARTWORK_EXTENT_PX, ARTWORK_EXTENT_PX)
     margin = sample_log_uniform(5, 26)
     mask = (compute_distance(artwork[..., 3] < 0.5) < margin).astype(np.uint8)
     mask = close_mask(mask, randint(2, 24))
@@ -49,7 +49,7 @@ def create_die_cut_sticker(
         mask = fill_holes(mask)
     if border_color is None:
         border_color = sample_border_color()
-    color = fill_image(border_color, STICKER_SHAPE)
+    color = create_solid_image(border_color, STICKER_SHAPE)
     if sample_boolean(0.25):  # Inner outline or backing colour.
         inner_mask = compute_distance(mask) - margin * uniform(0.3, 0.9)
         color = blend_images(color, sample_ink_color(), inner_mask)
@@ -59,7 +59,7 @@ def create_die_cut_sticker(
 
 
 def create_borderless_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
-    artwork = np.zeros((STICKER_SIZE, STICKER_SIZE, 4), np.float32)
+    artwork = np.zeros((STICKER_SIZE_PX, STICKER_SIZE_PX, 4), np.float32)
     draw_layer(artwork, create_icon_layer(assets), (320, 320))
     mask = (artwork[..., 3] > 0.5).astype(np.uint8)
     component_count, labels, statistics, _ = cv2.connectedComponentsWithStats(mask)
@@ -70,7 +70,7 @@ def create_borderless_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
 
 def create_thin_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
     """A borderless sticker with thin parts and holes through which the surface shows."""
-    ink = fill_image(sample_ink_color(), STICKER_SHAPE)
+    ink = create_solid_image(sample_ink_color(), STICKER_SHAPE)
     if sample_boolean(0.25):
         return ink, create_branched_mask()
     candidates = [create_borderless_sticker(assets) for _ in range(3)]
@@ -79,21 +79,21 @@ def create_thin_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
 
 
 def create_geometric_fill(assets: Assets) -> FloatImage:
-    color = fill_image(sample_ink_color(), STICKER_SHAPE)
+    color = create_solid_image(sample_ink_color(), STICKER_SHAPE)
     fills = ["flat", "gradient", "regions", "texture", "pattern"]
     match random.choices(fills, [42, 10, 14, 12, 22])[0]:
         case "pattern":
             color = create_dense_pattern(assets)
         case "gradient":
-            alpha = 0.5 + 0.4 * create_noise(2, 2, STICKER_SIZE)
+            alpha = 0.5 + 0.4 * create_noise(2, 2, STICKER_SIZE_PX)
             color = blend_images(color, sample_ink_color(), alpha)
         case "regions":
             for _ in range(randint(1, 3)):
-                noise = create_noise(randint(1, 5), randint(2, 6), STICKER_SIZE)
+                noise = create_noise(randint(1, 5), randint(2, 6), STICKER_SIZE_PX)
                 color = blend_images(color, sample_ink_color(), noise * 60)
         case "texture":
             textures = choice([assets.photos, assets.photos, assets.textures])
-            color = crop_texture(textures, STICKER_SIZE)
+            color = crop_texture(textures, STICKER_SIZE_PX)
     return color
 
 
@@ -108,7 +108,7 @@ def create_geometric_sticker(
     mask = create_shape_mask(width, height, shape)
     depth = compute_distance(mask)
     if border_color is not None and sample_boolean(0.45):  # Artwork on unprinted paper.
-        color = fill_image(border_color, STICKER_SHAPE)
+        color = create_solid_image(border_color, STICKER_SHAPE)
     else:
         color = create_geometric_fill(assets)
     artwork_scale = uniform(0.6, 0.95) if shape == "rectangle" else uniform(0.45, 0.8)
@@ -122,13 +122,13 @@ def create_geometric_sticker(
     if border_color is not None:
         color = blend_images(color, border_color, sample_log_uniform(3.5, 16) - depth)
     if shape in ("circle", "scalloped") and sample_boolean(0.5):
-        color = draw_circular_text(assets, color, uniform(128, 158))
+        color = add_circular_text(assets, color, uniform(128, 158))
     if shape == "circle" and sample_boolean(0.04):
         mask = mask * (depth < uniform(60, 130))
     return color, mask
 
 
-def print_sticker(create_design: Callable[[], tuple[FloatImage, Mask]]) -> FloatImage:
+def render_sticker(create_design: Callable[[], tuple[FloatImage, Mask]]) -> FloatImage:
     """Return a design in the gamut of ink, cropped to its bounding box plus a 3 px margin."""
     color, mask = create_design()
     while mask.sum() < MIN_AREA_PX:
@@ -151,7 +151,7 @@ def create_sticker(assets: Assets) -> FloatImage:
         create_thin_sticker,
         create_geometric_sticker,
     ]
-    return print_sticker(lambda: random.choices(factories, [34, 11, 19, 36])[0](assets))
+    return render_sticker(lambda: random.choices(factories, [34, 11, 19, 36])[0](assets))
 
 
 def create_bordered_sticker(
@@ -159,7 +159,7 @@ def create_bordered_sticker(
 ) -> FloatImage:
     is_geometric = sample_boolean(geometric_share)
     create_design = create_geometric_sticker if is_geometric else create_die_cut_sticker
-    return print_sticker(lambda: create_design(assets, border_color))
+    return render_sticker(lambda: create_design(assets, border_color))
 
 
 def compute_border_color(sticker: FloatImage) -> FloatImage:

@@ -8,23 +8,27 @@ import numpy as np
 
 from .assets import Assets
 from .geometry import GRID_X, GRID_Y
-from .images import FloatImage, blend_images, blur_image, fill_image, scale_brightness
+from .images import FloatImage, blend_images, blur_image, create_solid_image, scale_brightness
 from .sampling import sample_boolean, sample_hsv, sample_log_uniform, sample_surface_color
 from .textures import create_fractal_noise, create_noise, crop_texture, warp_randomly
 
 
-def create_texture_surface(assets: Assets, color: FloatImage) -> FloatImage:
-    texture = crop_texture(assets.textures)
-    if sample_boolean(0.4):
-        return texture * sample_hsv((0, 1), (0, 0.2), (0.6, 1.2))
-    grey = cv2.cvtColor(texture, cv2.COLOR_RGB2GRAY) + 0.02
+def create_tinted_texture_surface(assets: Assets, color: FloatImage) -> FloatImage:
+    grey = cv2.cvtColor(crop_texture(assets.textures), cv2.COLOR_RGB2GRAY) + 0.02
     gain = (grey / grey.mean()) ** sample_log_uniform(0.15, 2)
-    return scale_brightness(fill_image(color), gain)
+    return scale_brightness(create_solid_image(color), gain)
+
+
+def create_texture_surface(assets: Assets, color: FloatImage) -> FloatImage:
+    """A texture in color, or in about its own colours."""
+    if sample_boolean(0.6):
+        return create_tinted_texture_surface(assets, color)
+    return crop_texture(assets.textures) * sample_hsv((0, 1), (0, 0.2), (0.6, 1.2))
 
 
 def create_plain_surface(assets: Assets, color: FloatImage) -> FloatImage:
     gain = 1 + create_fractal_noise() * sample_log_uniform(0.002, 0.06)
-    return scale_brightness(fill_image(color), gain)
+    return scale_brightness(create_solid_image(color), gain)
 
 
 def create_wood_surface(assets: Assets, color: FloatImage) -> FloatImage:
@@ -37,7 +41,7 @@ def create_wood_surface(assets: Assets, color: FloatImage) -> FloatImage:
         plank_position = GRID_Y / uniform(25, 170) + uniform(0, 1)
         grain += np.sin(np.floor(plank_position) * uniform(1, 99)) * uniform(0, 0.2)
         grain += (plank_position % 1 < uniform(0.01, 0.05)) * np.float32(uniform(0.2, 0.8))
-    surface = blend_images(fill_image(color), color**2 * 0.3, grain + 0.15)
+    surface = blend_images(create_solid_image(color), color**2 * 0.3, grain + 0.15)
     return warp_randomly(surface, uniform(1, 1.4))
 
 
@@ -47,7 +51,7 @@ def create_stone_surface(assets: Assets, color: FloatImage) -> FloatImage:
     veins = np.exp(-np.abs(noise) * uniform(2, 14))
     patches = (noise - uniform(0, 1.2)) * uniform(0.3, 6)
     second_color = choice([sample_surface_color(), color * 0.4])
-    surface = blend_images(fill_image(color), second_color, choice([veins, patches]))
+    surface = blend_images(create_solid_image(color), second_color, choice([veins, patches]))
     relief = cv2.Sobel(blur_image(np.abs(noise), uniform(0.6, 2.5)), -1, 0, 1)
     gain = 1 + relief / relief.std() * sample_log_uniform(0.01, 0.35)
     return warp_randomly(scale_brightness(surface, gain), uniform(1, 1.5))

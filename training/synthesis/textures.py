@@ -8,11 +8,11 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
-from .images import SCENE_SIZE, FloatImage
+from .images import SCENE_SIZE_PX, FloatImage
 from .sampling import sample_boolean, sample_log_uniform
 
 
-def create_noise(column_count: int, row_count: int, size: int = SCENE_SIZE) -> FloatImage:
+def create_noise(column_count: int, row_count: int, size: int = SCENE_SIZE_PX) -> FloatImage:
     """Return approximately unit-variance value noise with the given cell counts."""
     cells = np.empty((min(row_count, size), min(column_count, size)), np.float32)
     return cv2.resize(cv2.randn(cells, 0, 1), (size, size), interpolation=cv2.INTER_CUBIC)
@@ -30,15 +30,15 @@ def create_fractal_noise(anisotropy: float = 1) -> FloatImage:
     )
 
 
-def warp_randomly(image: np.ndarray, scale: float, size: int = SCENE_SIZE) -> np.ndarray:
-    angle = choice([0, 90]) + random.gauss(0, 6) if sample_boolean(0.5) else uniform(0, 360)
+def warp_randomly(image: np.ndarray, scale: float, size: int = SCENE_SIZE_PX) -> np.ndarray:
+    angle_degrees = choice([0, 90]) + random.gauss(0, 6) if sample_boolean(0.5) else uniform(0, 360)
     center = np.array(image.shape[1::-1]) * (uniform(0.4, 0.6), uniform(0.4, 0.6))
-    transform = cv2.getRotationMatrix2D(tuple(center), angle, scale)
+    transform = cv2.getRotationMatrix2D(tuple(center), angle_degrees, scale)
     transform[:, 2] += size / 2 - center
     return cv2.warpAffine(image, transform, (size, size), borderMode=cv2.BORDER_REFLECT)
 
 
-def crop_texture(textures: list[NDArray[np.uint8]], size: int = SCENE_SIZE) -> FloatImage:
+def crop_texture(textures: list[NDArray[np.uint8]], size: int = SCENE_SIZE_PX) -> FloatImage:
     texture = choice(textures)
     scale = sample_log_uniform(0.35, 1.8)
     if scale < 0.7:

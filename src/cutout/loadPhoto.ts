@@ -1,4 +1,4 @@
-import { attempt, noop } from 'es-toolkit';
+import { attemptAsync, noop } from 'es-toolkit';
 import type { SkImage } from 'react-native-skia';
 
 import { decodeImage } from '../rendering/skiaImage';
@@ -11,7 +11,7 @@ import { isTruncatedImage } from './truncatedImage';
 const MIN_PHOTO_EDGE_PX = 16;
 const ALPHA_PROBE_SIZE_PX = 64;
 const MAX_TRANSPARENT_ALPHA = 16;
-/** Above the share that the rounded corners of a screenshot take. */
+/** Exceeds the transparent share of a screenshot with rounded corners. */
 const MIN_TRANSPARENT_SHARE = 0.005;
 
 /** A normalised photo. Its owner passes it to `releasePhoto` once nothing draws it. */
@@ -23,37 +23,36 @@ export interface Photo {
 
 export type LoadPhotoResult =
   | { status: 'loaded'; photo: Photo }
-  /** The file is empty, truncated, corrupt or not an image. */
+  /** The file is missing, empty, truncated, corrupt or not an image. */
   | { status: 'unreadable' }
-  | { status: 'tooSmall' };
+  | { status: 'tooSmall' }
+  | { status: 'storageFull' };
 
 async function decodePhoto(
   files: FileStore,
   { uri, widthPx, heightPx }: NormalizedPhoto,
 ): Promise<LoadPhotoResult> {
   if (Math.min(widthPx, heightPx) < MIN_PHOTO_EDGE_PX) return { status: 'tooSmall' };
-  const bytes = await files.readBytes(uri);
-  const [, image] = attempt(() => decodeImage(bytes));
+  const [, image] = await attemptAsync(async () => decodeImage(await files.readBytes(uri)));
   return image === null ? { status: 'unreadable' } : { status: 'loaded', photo: { uri, image } };
 }
 
-/** Normalises and decodes the file at `sourceUri`. Rejects if reading or writing a file fails. */
+/** Normalises and decodes the file at `sourceUri`. Never rejects, and a failure leaves no file. */
 export async function loadPhoto(
-  services: Pick<Services, 'files' | 'photoNormalizer'>,
+  { files, photoNormalizer }: Pick<Services, 'files' | 'photoNormalizer'>,
   sourceUri: string,
 ): Promise<LoadPhotoResult> {
-  const { files, photoNormalizer } = services;
-  if (isTruncatedImage(await files.readBytes(sourceUri))) return { status: 'unreadable' };
-  const normalized = await photoNormalizer.normalizePhoto(sourceUri, MAX_PHOTO_EDGE_PX);
-  if (normalized.status === 'unreadable') return normalized;
+  const sourceBytes = await files.readBytes(sourceUri).catch(() => null);
+  if (sourceBytes === null || isTruncatedImage(sourceBytes)) return { status: 'unreadable' };
 
-  let result: LoadPhotoResult | undefined;
-  try {
-    result = await decodePhoto(files, normalized.photo);
-    return result;
-  } finally {
-    if (result?.status !== 'loaded') await files.deleteFile(normalized.photo.uri);
-  }
+  const normalized = await photoNormalizer
+    .normalizePhoto(sourceUri, MAX_PHOTO_EDGE_PX)
+    .catch(() => ({ status: 'storageFull' }) as const);
+  if (normalized.status !== 'normalized') return normalized;
+
+  const result = await decodePhoto(files, normalized.photo);
+  if (result.status !== 'loaded') await files.deleteFile(normalized.photo.uri).catch(noop);
+  return result;
 }
 
 /** Frees the pixels and the file of `photo`. Abort any segmentation of it first. */

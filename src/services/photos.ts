@@ -22,7 +22,10 @@ export type NormalizePhotoResult =
   { status: 'normalized'; photo: NormalizedPhoto } | { status: 'unreadable' };
 
 export interface PhotoNormalizer {
-  /** Applies the EXIF orientation, drops metadata and limits the long edge to `maxEdgePx`. */
+  /**
+   * Applies the EXIF orientation, drops metadata and limits the long edge to `maxEdgePx`. Rejects if
+   * the result cannot be written.
+   */
   normalizePhoto(uri: string, maxEdgePx: number): Promise<NormalizePhotoResult>;
 }
 

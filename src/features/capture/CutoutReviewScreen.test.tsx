@@ -342,7 +342,7 @@ describe('failures', () => {
     await setPickedPhotos(services, [buildDiscPhoto(2)]);
     services.files.isFull = true;
     await pressButton('Choose from Photos');
-    await screen.findByText('This photo couldn’t be opened');
+    await screen.findByText('Not enough storage');
 
     services.files.isFull = false;
     await pressButton('Retry');

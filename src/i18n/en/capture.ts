@@ -24,6 +24,7 @@ export const capture = {
   },
   photoCount: 'Photo {{number}} of {{total}}',
   skip: 'Skip',
+  retake: 'Retry',
   lifting: 'Lifting your sticker…',
   lifted_one: 'Got it!',
   lifted_other: 'Got {{count}} stickers!',
@@ -40,8 +41,10 @@ export const capture = {
   save_other: 'Save {{count}} stickers',
   saveFailed: 'That couldn’t be saved. Try again.',
   nothingToSave: 'Everything is erased. Restore some of the sticker first.',
-  limitNotice_one: '{{count}} sticker saved. Your free library is now full.',
-  limitNotice_other: '{{count}} stickers saved. Your free library is now full.',
+  limitNotice_one:
+    '{{count}} sticker saved. Your free library is full, so the rest aren’t saved yet.',
+  limitNotice_other:
+    '{{count}} stickers saved. Your free library is full, so the rest aren’t saved yet.',
   brush: {
     canvas: 'Cutout. Drag to brush, pinch to zoom.',
     erase: 'Erase',
@@ -50,7 +53,7 @@ export const capture = {
     sizeLabel: 'Brush size',
   },
   region: {
-    box: 'Box round the sticker',
+    box: 'Box around the sticker',
     increment: 'Enlarge',
     decrement: 'Shrink',
     moveLeft: 'Move left',
@@ -60,7 +63,7 @@ export const capture = {
   },
   selectArea: {
     title: 'Select area',
-    hint: 'Draw a box round one sticker\nto cut it out on its own.',
+    hint: 'Draw a box around one sticker\nto cut it out on its own.',
     confirm: 'Cut out',
     noSubject: 'Couldn’t find a sticker there. Move the box, or crop by hand.',
     timeout: 'That took too long. Try again, or crop by hand.',
@@ -68,7 +71,7 @@ export const capture = {
   },
   crop: {
     title: 'Crop by hand',
-    hint: 'Drag the corners round your sticker.\nYou can tidy the edges with the brush next.',
+    hint: 'Drag the corners around your sticker.\nYou can tidy the edges with the brush next.',
     confirm: 'Use this crop',
     rectangle: 'Rectangle',
     roundedRectangle: 'Rounded',
@@ -95,9 +98,9 @@ export const capture = {
       title: 'This photo is too small',
       message: 'It has too few pixels to make a sticker. Try a larger one.',
     },
-    fileError: {
-      title: 'This photo couldn’t be opened',
-      message: 'Your phone may be out of storage. Free up some space, then try again.',
+    storageFull: {
+      title: 'Not enough storage',
+      message: 'Free up some space on your phone, then try again.',
     },
   },
   discard: {

@@ -37,9 +37,9 @@ export const common = {
         'Nothing has been deleted. Free up some space or restart your phone, then try again.',
     },
     missingDatabase: {
-      title: 'Your collection’s index is missing',
+      title: 'Your collection’s details are missing',
       message:
-        'Your pictures are still on this phone. If it is being restored, let that finish, then try again.',
+        'Your pictures are still on this phone. If the phone is being restored, let that finish, then try again.',
       rebuild: 'Recover my stickers',
       rebuildNote: 'Their details and your boards come back only from a backup.',
     },

@@ -59,8 +59,10 @@ export const library = {
   delete: {
     title_one: 'Delete this sticker?',
     title_other: 'Delete {{count}} stickers?',
-    singleUsed_one: '{{name}} is on {{count}} board and will be removed from it too.',
-    singleUsed_other: '{{name}} is on {{count}} boards and will be removed from them too.',
+    singleUsed_one:
+      '{{name}} is on {{count}} board and will be removed from it too. This can’t be undone.',
+    singleUsed_other:
+      '{{name}} is on {{count}} boards and will be removed from them too. This can’t be undone.',
     multipleUsed_one: 'They will also be removed from {{count}} board. This can’t be undone.',
     multipleUsed_other: 'They will also be removed from {{count}} boards. This can’t be undone.',
     unused_one: 'It isn’t on any board. This can’t be undone.',

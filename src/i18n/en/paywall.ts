@@ -41,5 +41,6 @@ export const paywall = {
   refused: 'The store couldn’t complete the purchase.',
   nothingToRestore: 'No subscription found for this account',
   unavailable: 'Store unavailable, try again online',
-  notSaved: 'Not enough storage. Your purchase is safe: free up some space, then restore it.',
+  notSaved:
+    'Not enough storage. Your purchase is safe: free up some space, then tap Restore purchases.',
 };

@@ -30,12 +30,12 @@ export const settings = {
       local: {
         title: 'Your collection stays with you',
         detail:
-          'There is no account. Stickers are cut out on this phone, and the app uploads no sticker, board, photo or note.',
+          'There is no account. Stickers are cut out on this phone, and the app uploads no sticker, board, photo or memo.',
       },
       analytics: {
         title: 'Usage data is anonymous',
         detail:
-          'It holds fixed event names, counts, types of crash, your language, and app and system versions. Switch it off in Settings and none of it is sent.',
+          'It records which features are used and how often, types of crash, your language, and app and system versions. Switch it off in Settings and none of it is sent.',
       },
       ads: {
         title: 'Ads and purchases',

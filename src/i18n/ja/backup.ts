@@ -2,8 +2,8 @@ import type { backup as english } from '../en/backup';
 
 export const backup: typeof english = {
   title: 'バックアップと復元',
-  backUp: '保存する',
-  restore: '復元する',
+  backUp: 'バックアップ',
+  restore: '復元',
   boardCount_one: 'ボード{{count}}枚',
   boardCount_other: 'ボード{{count}}枚',
   copySuffix: '（復元）',
@@ -13,10 +13,10 @@ export const backup: typeof english = {
     message: 'ステッカーとボードを1つのファイルに。機種変更にも使えます。',
     emptyTitle: 'コレクションを移す',
     emptyMessage: '前の端末でバックアップし、そのファイルをこの端末で復元してください。',
-    lastBackup: '前回の保存',
+    lastBackup: '前回のバックアップ',
     never: 'まだありません',
     restoreTitle: '復元しても何も消えません',
-    restoreNote: '不足分を追加し、新しい編集を残します',
+    restoreNote: '足りないものを追加し、編集は新しい方を残します。',
   },
   progress: {
     backup: 'バックアップ中',
@@ -25,12 +25,12 @@ export const backup: typeof english = {
     percent: '{{percent}}%',
   },
   saved: {
-    title: '保存しました',
+    title: 'バックアップを\n保存しました',
     message: 'クラウドやパソコンなど、この端末以外に保管してください。',
     fileSize: 'ファイルサイズ',
   },
   notSaved: {
-    title: '保存されていません',
+    title: 'バックアップは未保存です',
     message: '共有シートが開いたら、ファイルの保存先を選んでください。',
   },
   restored: {

@@ -10,7 +10,7 @@ export const boardExport: typeof english = {
   save: '写真に保存',
   saved: '写真に保存しました',
   share: '共有',
-  shareFailed: '共有画面を開けませんでした',
+  shareFailed: '共有シートを開けませんでした',
   failed: '画像を作成できませんでした',
   boardIsSafe: 'ボードはそのまま保存されています。',
   denied: {

@@ -16,12 +16,12 @@ export const boards: typeof english = {
   empty: {
     title: 'ボードはまだありません',
     message: 'ページを選んで、お気に入りのステッカーを貼りましょう。',
-    action: 'ボードを作る',
+    action: 'ボードを作成',
   },
   menu: { label: '{{title}}のメニュー', rename: '名前を変更', duplicate: '複製', delete: '削除' },
   deletion: {
     title: 'ボードを削除しますか？',
-    message: '「{{title}}」は元に戻せません。ステッカーはライブラリに残ります。',
+    message: '「{{title}}」を削除すると元に戻せません。ステッカーはライブラリに残ります。',
     confirm: 'ボードを削除',
     cancel: '残す',
   },

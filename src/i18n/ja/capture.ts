@@ -11,7 +11,7 @@ export const capture: typeof english = {
   shutterFailed: '撮影できませんでした。もう一度お試しください。',
   pickerFailed: '写真を開けませんでした。別の写真をお試しください。',
   cameraDenied: {
-    title: 'カメラがオフです',
+    title: 'カメラへのアクセスが\nオフです',
     message:
       'ステッカーを撮影するには、設定でカメラを許可してください。写真は端末内で切り抜かれ、送信されません。',
   },
@@ -20,12 +20,13 @@ export const capture: typeof english = {
     message: 'ほかのアプリが使用中かもしれません。もう一度試すか、写真から選んでください。',
   },
   photosDenied: {
-    title: '写真にアクセスできません',
+    title: '写真へのアクセスがオフです',
     message:
       '写真を選ぶには、設定でアクセスを許可してください。写真は端末内で切り抜かれ、送信されません。',
   },
   photoCount: '写真 {{number}}/{{total}}',
   skip: 'スキップ',
+  retake: '写真を変更',
   lifting: '切り抜いています…',
   lifted_one: '切り抜きました！',
   lifted_other: '{{count}}枚切り抜きました！',
@@ -69,7 +70,7 @@ export const capture: typeof english = {
     failed: '切り抜けませんでした。もう一度試すか、手動で切り取ってください。',
   },
   crop: {
-    title: '手動で切る',
+    title: '手動で切り取る',
     hint: '角をドラッグして囲んでください。\nふちは次にブラシで整えられます。',
     confirm: 'この範囲にする',
     rectangle: '四角',
@@ -78,7 +79,7 @@ export const capture: typeof english = {
   },
   failure: {
     noSubject: {
-      title: '見つかりませんでした\n無地の背景でお試しを',
+      title: 'ステッカーが見つかりません\n無地の背景でお試しください',
       message: '無地の紙の上がおすすめです。\n手動で切り取ることもできます。',
     },
     timeout: {
@@ -97,9 +98,9 @@ export const capture: typeof english = {
       title: '写真が小さすぎます',
       message: 'ステッカーにするには画素数が足りません。大きな写真をお試しください。',
     },
-    fileError: {
-      title: '写真を開けませんでした',
-      message: '空き容量が足りない可能性があります。容量を増やして、もう一度お試しください。',
+    storageFull: {
+      title: '空き容量が足りません',
+      message: '端末の空き容量を増やして、もう一度お試しください。',
     },
   },
   discard: {

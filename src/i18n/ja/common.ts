@@ -30,7 +30,7 @@ export const common: typeof english = {
   },
   failure: {
     newerSchema: {
-      title: 'アップデートが必要です',
+      title: 'アプリの更新が必要です',
       message: 'このコレクションは新しいバージョンで保存されています。アプリを更新してください。',
     },
     unreadable: {

@@ -9,7 +9,7 @@ export const library: typeof english = {
   },
   empty: {
     title: '最初の1枚を撮影しよう',
-    message: '無地の場所に置いて撮るだけ。背景は自動で切り抜かれます。',
+    message: '無地の場所に置いて撮るだけ。背景は自動で消えます。',
     action: 'カメラを開く',
   },
   loadFailure: {
@@ -25,7 +25,7 @@ export const library: typeof english = {
   },
   noResults: {
     title: '見つかりませんでした',
-    message: '別の言葉で探してみてください。',
+    message: '言葉を減らすか、名前・お店・メモ・タグの一部で検索してください。',
     messageWithTag: 'このタグには一致するステッカーがありません。',
     showAll: 'すべて表示',
     searchAllTags: 'すべてから検索',
@@ -61,11 +61,12 @@ export const library: typeof english = {
   delete: {
     title_one: 'このステッカーを削除しますか？',
     title_other: '{{count}}枚を削除しますか？',
-    singleUsed_one: '「{{name}}」は{{count}}個のボードに貼られています。ボードからも削除されます。',
+    singleUsed_one:
+      '「{{name}}」は{{count}}枚のボードに貼られています。ボードからも削除され、元には戻せません。',
     singleUsed_other:
-      '「{{name}}」は{{count}}個のボードに貼られています。ボードからも削除されます。',
-    multipleUsed_one: '{{count}}個のボードからも削除されます。元には戻せません。',
-    multipleUsed_other: '{{count}}個のボードからも削除されます。元には戻せません。',
+      '「{{name}}」は{{count}}枚のボードに貼られています。ボードからも削除され、元には戻せません。',
+    multipleUsed_one: '{{count}}枚のボードからも削除されます。元には戻せません。',
+    multipleUsed_other: '{{count}}枚のボードからも削除されます。元には戻せません。',
     unused_one: 'どのボードにも貼られていません。削除すると元には戻せません。',
     unused_other: 'どのボードにも貼られていません。削除すると元には戻せません。',
     usageUnknown: 'すべてのボードからも削除されます。元には戻せません。',

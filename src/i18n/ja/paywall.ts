@@ -4,8 +4,8 @@ export const paywall: typeof english = {
   title: '好きなだけ集めよう',
   twoLineTitle: 'ステッカーを、\n好きなだけ。',
   reasons: {
-    stickerLimit: '無料のステッカーは{{stickerLimit}}枚までです',
-    boardLimit: '無料のボードは{{boardLimit}}枚までです',
+    stickerLimit: '無料プランはステッカー{{stickerLimit}}枚まで',
+    boardLimit: '無料プランはボード{{boardLimit}}枚まで',
     outlineColor: 'このふちどりの色はPro限定です',
     outlineWidth: '太さの調整はPro限定です',
     pattern: 'このパターンはPro限定です',
@@ -17,7 +17,7 @@ export const paywall: typeof english = {
   benefits: {
     unlimited: {
       title: 'ステッカーもボードも無制限',
-      detail: '無料版はステッカー{{stickerLimit}}枚、ボード{{boardLimit}}枚',
+      detail: '無料プランはステッカー{{stickerLimit}}枚、ボード{{boardLimit}}枚',
     },
     styles: {
       title: 'すべてのふちどりとパターン',

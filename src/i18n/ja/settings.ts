@@ -6,7 +6,7 @@ export const settings: typeof english = {
     seePro: 'Proを見る',
     title: 'Sticker Board Pro',
     status: '利用中・上限も広告もなし',
-    graceStatus: '続けるにはオンラインにしてください',
+    graceStatus: 'Proの継続にはネット接続が必要です',
     seeBenefits: '特典を見る',
   },
   general: '一般',
@@ -36,12 +36,12 @@ export const settings: typeof english = {
       analytics: {
         title: '利用状況は匿名です',
         detail:
-          '送るのは、決まったイベント名、件数、クラッシュの種類、言語、アプリとOSのバージョンです。設定でオフにすると一切送りません。',
+          '送るのは、使った機能とその回数、クラッシュの種類、言語、アプリとOSのバージョンです。設定でオフにすると一切送りません。',
       },
       ads: {
         title: '広告と購入',
         detail:
-          '無料版では、パーソナライズされていないGoogleの広告をライブラリに1つ表示します。お支払いはストアが処理します。',
+          '無料プランでは、パーソナライズされていないGoogleの広告をライブラリに1つ表示します。お支払いはストアが処理します。',
       },
       iosBackup: {
         title: '機種変更のとき',

@@ -6,7 +6,7 @@ export const widget: typeof english = {
   preview: 'ウィジェットのプレビュー：{{content}}',
   boardToShow: '表示するボード',
   noBoards: 'ボードを作ると、ここで選べるようになります。',
-  goToBoards: 'ボードの一覧へ',
+  goToBoards: 'ボード一覧へ',
   boardDeleted: 'そのボードは削除されています。別のボードを選んでください。',
   instructions: 'ホーム画面に追加するには',
   steps: {

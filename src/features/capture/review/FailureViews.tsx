@@ -72,14 +72,14 @@ export function SegmentationErrorView({ reason }: { reason: 'timeout' | 'failed'
 }
 
 interface UnusablePhotoViewProps {
-  reason: 'unreadable' | 'tooSmall' | 'fileError';
+  reason: 'unreadable' | 'tooSmall' | 'storageFull';
   onReload: () => void;
 }
 
 export function UnusablePhotoView({ reason, onReload }: UnusablePhotoViewProps) {
   const { t } = useTranslation();
   const { batchPosition } = useReview();
-  const canReload = reason === 'fileError';
+  const canReload = reason === 'storageFull';
   return (
     <ReviewLayout
       title={t('capture.reviewTitle')}

@@ -13,17 +13,25 @@ import { spacing } from '../../../ui/theme';
 import { useReview } from './reviewContext';
 import { getIncludedCutouts } from './reviewState';
 
-export function RetryButton(props: { variant?: 'primary' | 'secondary'; onPress: () => void }) {
+export function RetryButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
-  return <Button label={t('common.retry')} icon={ArrowCounterClockwiseIcon} {...props} />;
+  return <Button label={t('common.retry')} icon={ArrowCounterClockwiseIcon} onPress={onPress} />;
 }
 
 /** Retry, or Skip in a batch, where returning to the picker would drop the other photos. */
 export function DiscardPhotoButton({ variant }: { variant: 'primary' | 'secondary' }) {
   const { t } = useTranslation();
   const { batchPosition, skipPhoto, retakePhoto } = useReview();
-  if (batchPosition === null) return <RetryButton variant={variant} onPress={retakePhoto} />;
-  return <Button variant={variant} label={t('capture.skip')} onPress={skipPhoto} />;
+  if (batchPosition)
+    return <Button variant={variant} label={t('capture.skip')} onPress={skipPhoto} />;
+  return (
+    <Button
+      variant={variant}
+      label={t('capture.retake')}
+      icon={ArrowCounterClockwiseIcon}
+      onPress={retakePhoto}
+    />
+  );
 }
 
 export function CropButton() {

@@ -6,7 +6,7 @@ import type { Services } from '../../../services/services';
 import { useServices } from '../../../services/useServices';
 import { waitForUiThread } from './uiThread';
 
-type PhotoState = LoadPhotoResult | { status: 'loading' } | { status: 'fileError' };
+type PhotoState = LoadPhotoResult | { status: 'loading' };
 
 const LOADING: PhotoState = { status: 'loading' };
 
@@ -19,7 +19,7 @@ async function acquirePhoto(
 ): Promise<PhotoState> {
   await mutex.acquire();
   if (signal.aborted) return LOADING;
-  return loadPhoto(services, uri).catch(() => ({ status: 'fileError' }));
+  return loadPhoto(services, uri);
 }
 
 /** Keeps a photo decoded until unmount. It holds `mutex` meanwhile, since a photo takes 64 MiB. */

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../src/App';
 import { createFakeServices, type FakeServices } from './createFakeServices';
@@ -39,4 +39,8 @@ export function pressButton(name: string | RegExp): Promise<void> {
 
 export function openTab(name: string): Promise<void> {
   return pressControl('tab', name);
+}
+
+export function pressAndroidBack({ backButton }: FakeServices): Promise<void> {
+  return act(async () => void backButton.pressButton());
 }

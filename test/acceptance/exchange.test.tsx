@@ -5,7 +5,14 @@ import { listStickers } from '../../src/storage/stickerRepository';
 import type { Storage } from '../../src/storage/storage';
 import { createFakeServices, type FakeServices } from '../createFakeServices';
 import { buildPackageText, createNoisePng } from '../exchangeHelpers';
-import { openTab, pressButton, pressControl, relaunchApp, renderApp } from '../renderApp';
+import {
+  openTab,
+  pressAndroidBack,
+  pressButton,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../renderApp';
 
 const FILE_URI = 'content://com.example.provider/item/42';
 const THREE_GIFTS = buildPackageText(range(3).map((seed) => createNoisePng(8, seed)));
@@ -47,6 +54,24 @@ test('an eleventh sticker cannot be picked', async () => {
   for (const number of range(1, 12)) await pressControl('checkbox', `Sticker ${number}`);
 
   expect(screen.getByRole('checkbox', { name: 'Sticker 11' })).not.toBeChecked();
+});
+
+test("Android's back button clears the picked stickers", async () => {
+  const { services } = await renderApp({ stickers: 1 });
+  await openTab('Exchange');
+  await pressControl('checkbox', 'Sticker 1');
+
+  await pressAndroidBack(services);
+
+  expect(screen.getByRole('checkbox', { name: 'Sticker 1' })).not.toBeChecked();
+});
+
+test('the screen says which details are sent', async () => {
+  await renderApp({ stickers: 1 });
+
+  await openTab('Exchange');
+
+  expect(await screen.findByText('Sends a copy with its name, shop and memo.')).toBeOnTheScreen();
 });
 
 test('the choice to leave out shop and memo is remembered', async () => {
@@ -96,6 +121,26 @@ test('a sticker that was imported before is marked and starts as declined', asyn
 
   expect(await screen.findByText('Already in your library')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Decline, Gift 1' })).toBeChecked();
+});
+
+test('a file that is opened twice is not added twice by default', async () => {
+  const { services } = await renderApp();
+  await receiveFile(services, THREE_GIFTS);
+  await screen.findByText('3 stickers for you');
+  await receiveFile(services, THREE_GIFTS);
+
+  await pressButton('Add 3 to my library');
+
+  expect(await screen.findByRole('button', { name: 'Add to my library' })).toBeDisabled();
+});
+
+test('a sticker past the free limit can be declined', async () => {
+  const { services } = await renderApp({ stickers: 28 });
+  await receiveFile(services, THREE_GIFTS);
+
+  await pressControl('radio', 'Decline, Gift 3');
+
+  expect(screen.getByRole('button', { name: 'Add 2 to my library' })).toBeEnabled();
 });
 
 test('the import stops at the free limit and continues after a purchase', async () => {

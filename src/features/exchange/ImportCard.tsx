@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StickerImage } from '../../components/StickerImage';
 import { getStickerLabel } from '../../i18n/formatting';
-import { MIN_TARGET_SIZE, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 import { ProBadge } from '../../ui/ProBadge';
 import { Text } from '../../ui/Text';
 import { AcceptToggle } from './AcceptToggle';
@@ -45,16 +45,15 @@ export function ImportCard({ sticker, choice, isDuplicate, onToggle }: ImportCar
           </Text>
         )}
       </View>
-      {choice === 'overLimit' ? (
+      {choice === 'overLimit' && (
         <View style={styles.limit}>
           <ProBadge />
-          <Text variant="label" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={styles.limitText}>
             {t('exchange.noRoom')}
           </Text>
         </View>
-      ) : (
-        <AcceptToggle stickerName={name} isAccepted={choice === 'accepted'} onToggle={onToggle} />
       )}
+      <AcceptToggle stickerName={name} isAccepted={choice !== 'declined'} onToggle={onToggle} />
     </View>
   );
 }
@@ -64,8 +63,8 @@ const styles = StyleSheet.create({
   image: { height: 132 },
   faded: { opacity: 0.4 },
   texts: { flexGrow: 1 },
+  limitText: { flexShrink: 1 },
   limit: {
-    minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,5 @@
-import { difference, xor } from 'es-toolkit';
-import { useState } from 'react';
+import { difference } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 
 import { getRemainingStickerCount } from '../../domain/freeTier';
 import type { Sticker } from '../../domain/sticker';
@@ -14,14 +14,18 @@ export function useImportSelection(
   libraryStickers: Sticker[],
 ) {
   const remainingCount = getRemainingStickerCount(libraryStickers.length, useIsPro());
-  const [duplicates] = useState(() => {
-    const importedHashes = new Set(libraryStickers.map(({ importSha256 }) => importSha256));
-    return receivedStickers.filter(({ importSha256 }) => importedHashes.has(importSha256));
-  });
-  const [declinedStickers, setDeclinedStickers] = useState(duplicates);
+  // The library can gain these stickers meanwhile, if the same file is opened twice.
+  const importedHashes = useMemo(
+    () => new Set(libraryStickers.map(({ importSha256 }) => importSha256)),
+    [libraryStickers],
+  );
+  const [explicitChoices, setExplicitChoices] = useState(new Map<ReceivedSticker, boolean>());
   const [pendingStickers, setPendingStickers] = useState(receivedStickers);
 
-  const acceptedStickers = difference(pendingStickers, declinedStickers);
+  const isDuplicate = (sticker: ReceivedSticker) => importedHashes.has(sticker.importSha256);
+  const isAccepted = (sticker: ReceivedSticker) =>
+    explicitChoices.get(sticker) ?? !isDuplicate(sticker);
+  const acceptedStickers = pendingStickers.filter(isAccepted);
   const addableStickers = acceptedStickers.slice(0, remainingCount);
 
   return {
@@ -30,13 +34,13 @@ export function useImportSelection(
     acceptedStickers,
     /** The leading `acceptedStickers` that fit the free limit. */
     addableStickers,
-    isDuplicate: (sticker: ReceivedSticker) => duplicates.includes(sticker),
+    isDuplicate,
     getChoice: (sticker: ReceivedSticker): ImportChoice => {
-      if (declinedStickers.includes(sticker)) return 'declined';
+      if (!isAccepted(sticker)) return 'declined';
       return addableStickers.includes(sticker) ? 'accepted' : 'overLimit';
     },
     toggleSticker: (sticker: ReceivedSticker) =>
-      setDeclinedStickers(xor(declinedStickers, [sticker])),
+      setExplicitChoices(new Map(explicitChoices).set(sticker, !isAccepted(sticker))),
     removeStickers: (stickers: ReceivedSticker[]) =>
       setPendingStickers(difference(pendingStickers, stickers)),
   };

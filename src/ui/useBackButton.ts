@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../services/useServices';
@@ -6,13 +6,15 @@ import { useServices } from '../services/useServices';
 /** While `isEnabled` and the screen is focused, Android's back button calls `onPress` and stays. */
 export function useBackButton(isEnabled: boolean, onPress: () => void): void {
   const { subscribeToBackButton } = useServices();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const handlePress = useEffectEvent(onPress);
   useEffect(() => {
-    if (!isEnabled || !isFocused) return;
+    if (!isEnabled) return;
     return subscribeToBackButton(() => {
+      // Subscribing again on focus would put a parent's handler ahead of its open sheet's.
+      if (!navigation.isFocused()) return false;
       handlePress();
       return true;
     });
-  }, [isEnabled, isFocused, subscribeToBackButton]);
+  }, [isEnabled, navigation, subscribeToBackButton]);
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { listBoards } from '../../src/storage/boardRepository';
 import type { Storage } from '../../src/storage/storage';
@@ -100,4 +101,43 @@ test('declining the deletion keeps the board', async () => {
   await pressButton('Keep it');
 
   expect(await readTitles(storage)).toEqual(['Trip']);
+});
+
+describe('on full storage', () => {
+  async function renderOnFullStorage() {
+    const { services } = await renderApp(ONE_BOARD);
+    const database = await services.openDatabase();
+    jest.spyOn(database, 'runStatement').mockRejectedValue(new Error('database or disk is full'));
+  }
+
+  test.each([
+    ['Rename', 'Save'],
+    ['Delete', 'Delete board'],
+  ])('%s shows "Not enough storage"', async (menuItem, confirmButton) => {
+    await renderOnFullStorage();
+    await chooseMenuItem('Trip', menuItem);
+
+    await pressButton(confirmButton);
+
+    expect(await screen.findByText('Not enough storage')).toBeOnTheScreen();
+  });
+
+  test('Duplicate shows "Not enough storage"', async () => {
+    await renderOnFullStorage();
+
+    await chooseMenuItem('Trip', 'Duplicate');
+
+    expect(await screen.findByText('Not enough storage')).toBeOnTheScreen();
+  });
+
+  test('Create board hides the keyboard, which would cover the message', async () => {
+    await renderOnFullStorage();
+    await pressButton('New');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Create board');
+
+    await screen.findByText('Not enough storage');
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
 });

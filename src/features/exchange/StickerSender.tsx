@@ -4,6 +4,7 @@ import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTi
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { NoSearchResults } from '../../components/NoSearchResults';
 import { StickerGrid, type StickerGridHandle } from '../../components/StickerGrid';
@@ -56,6 +57,8 @@ export function StickerSender({ stickers }: { stickers: Sticker[] }) {
 
   const isPanelFixed = height / fontScale >= SHORT_WINDOW_HEIGHT;
   const isSearchable = stickers.length >= MIN_SEARCHABLE_STICKER_COUNT || search.isFiltering;
+  // The introduction would push the search results behind the keyboard.
+  const showsIntroduction = !useKeyboardState(({ isVisible }) => isVisible);
   const selectedCount = selectedIds.length;
   const sendButton = (
     <Button
@@ -70,7 +73,7 @@ export function StickerSender({ stickers }: { stickers: Sticker[] }) {
   );
   return (
     <>
-      {isPanelFixed && <SendPanel>{sendButton}</SendPanel>}
+      {showsIntroduction && isPanelFixed && <SendPanel>{sendButton}</SendPanel>}
       <StickerGrid
         ref={gridRef}
         stickers={search.results}
@@ -82,8 +85,8 @@ export function StickerSender({ stickers }: { stickers: Sticker[] }) {
         emptyState={<NoSearchResults search={search} />}
         header={
           <>
-            {!isPanelFixed && <SendPanel />}
-            <SendOptions selectedCount={selectedCount} />
+            {showsIntroduction && !isPanelFixed && <SendPanel />}
+            {showsIntroduction && <SendOptions selectedCount={selectedCount} />}
             {isSearchable && <StickerSearchBar search={search} />}
           </>
         }

@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { enterText, listCellLabels, openLibrary } from '../../../test/libraryHelpers';
 import {
   openTab,
+  pressAndroidBack,
   pressButton,
   pressControl,
   relaunchApp,
@@ -54,6 +55,12 @@ describe('browsing', () => {
     await openLibrary({ stickers: [{ shop: 'Zine fair' }] });
 
     expect(listCellLabels()).toEqual(['Untitled sticker, Zine fair']);
+  });
+
+  test('an unnamed sticker without a shop is labelled with its date', async () => {
+    await openLibrary({ stickers: [{ acquiredOn: '2026-05-01' }] });
+
+    expect(listCellLabels()).toEqual(['Untitled sticker, 1 May 2026']);
   });
 
   test('search results show the field that matches', async () => {
@@ -146,7 +153,7 @@ describe('selecting', () => {
     const { services } = await openLibrary({ stickers });
     await selectStickers('Fox');
 
-    await act(() => services.backButton.pressButton());
+    await pressAndroidBack(services);
 
     expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
   });
@@ -301,6 +308,18 @@ describe('Add to board', () => {
 
     await screen.findByText(/^2 stickers added to/);
     expect(await listBoards(storage)).toMatchObject([{ placementCount: 2 }]);
+  });
+
+  test("after the Paywall, Android's back button closes the sheet before the selection", async () => {
+    const { services } = await openLibrary({ stickers, boards: [...boards, { title: 'Third' }] });
+    await selectStickers('Fox');
+    await pressButton('Add to board');
+    await pressButton('New board');
+    await pressButton('Close');
+
+    await pressAndroidBack(services);
+
+    expect(await screen.findByText('1 selected')).toBeOnTheScreen();
   });
 
   test('says how many stickers fitted on a nearly full board', async () => {

@@ -180,6 +180,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-iap',
+    './plugins/withCurrentIntent.ts',
     './plugins/withMlKit.ts',
   ],
 };

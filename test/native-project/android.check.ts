@@ -153,3 +153,14 @@ test('the widget description has a Japanese translation', () => {
   assert.match(readGeneratedFile('app/src/main/res/values/expo_widgets.xml'), resourceName);
   assert.match(readGeneratedFile('app/src/main/res/values-b+ja/strings.xml'), resourceName);
 });
+
+const readMainActivity = () =>
+  readGeneratedFile('app/src/main/java/org/example/check/MainActivity.kt');
+
+test('the activity stores an intent that arrives before JavaScript runs', () => {
+  assert.match(readMainActivity(), /onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)/);
+});
+
+test('a restored activity does not reopen the file that first started it', () => {
+  assert.match(readMainActivity(), /intent\.data = null\s+super\.onCreate/);
+});

@@ -7,7 +7,8 @@ import { computeEditorLayout } from '../src/features/editor/editorLayout';
 import { getBoard } from '../src/storage/boardRepository';
 import type { Storage } from '../src/storage/storage';
 import { spacing } from '../src/ui/theme';
-import { pressButton } from './renderApp';
+import { pressButton, renderApp } from './renderApp';
+import type { BoardSeed } from './seedCollection';
 
 // On the phone, gesture-handler's native module installs this function.
 Object.assign(globalThis, { _setGestureStateSync: () => undefined });
@@ -54,4 +55,18 @@ export async function performGesture(startPoints: Point[], endPoints = startPoin
   await fireTouches('Down', startPoints);
   await fireTouches('Move', endPoints);
   await fireTouches('Up', endPoints);
+}
+
+/** Opens the board "Spring" of a collection with the stickers "Daisy" and "Fox". */
+export async function renderEditor(placements: BoardSeed['placements'] = [{ stickerIndex: 0 }]) {
+  const { services, storage, boards } = await renderApp({
+    stickers: [{ name: 'Daisy' }, { name: 'Fox', sample: 'fox' }],
+    boards: [{ title: 'Spring', placements }],
+  });
+  await openBoard('Spring');
+  return { services, readPlacements: () => readSavedPlacements(storage, boards[0].id) };
+}
+
+export function expectDaisyValue(text: RegExp): void {
+  expect(getPlacementElement('Daisy')).toHaveAccessibilityValue({ text });
 }

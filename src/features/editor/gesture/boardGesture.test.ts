@@ -49,6 +49,12 @@ describe('one finger', () => {
     expect(gesture).toMatchObject(matchTransform(0.4, 0.4, 1, 0));
   });
 
+  test('snaps a sticker to the centre line', () => {
+    const gesture = performGesture(buildContext(), [[90, 120]], [[147, 120]]);
+
+    expect(gesture).toMatchObject({ transform: { x: 0.5 }, guides: { isCenteredX: true } });
+  });
+
   test('that moves less than the slop is a tap', () => {
     const gesture = performGesture(buildContext(), [[90, 120]], [[93, 120]]);
 

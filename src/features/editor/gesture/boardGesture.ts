@@ -34,6 +34,8 @@ interface PlacementGesture extends TouchState {
 
 interface ViewportGesture extends TouchState {
   kind: 'viewport';
+  /** The viewport before the first finger, to which a cancelled gesture returns. */
+  initialViewport: Viewport;
   startViewport: Viewport;
   viewport: Viewport;
 }
@@ -63,7 +65,13 @@ function createPlacementGesture(state: TouchState, placement: SizedPlacement, ha
 
 function createViewportGesture(state: TouchState, viewport: Viewport): ViewportGesture {
   'worklet';
-  return { ...state, kind: 'viewport', startViewport: viewport, viewport };
+  return {
+    ...state,
+    kind: 'viewport',
+    initialViewport: viewport,
+    startViewport: viewport,
+    viewport,
+  };
 }
 
 /** Continues from the current result with other touches, so that nothing jumps. */

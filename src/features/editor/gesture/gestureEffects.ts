@@ -91,7 +91,7 @@ function dropPlacement(
   scheduleOnRN(listener.onTransform, placementId, transform);
 }
 
-/** A cancelled gesture leaves the placement as it was before. */
+/** A cancelled gesture leaves the placement and the viewport as they were before. */
 export function endGesture(environment: GestureEnvironment, outcome: 'completed' | 'cancelled') {
   'worklet';
   const { values, listener } = environment;
@@ -101,7 +101,8 @@ export function endGesture(environment: GestureEnvironment, outcome: 'completed'
   if (gesture.isTap) {
     if (outcome === 'completed') handleTap(environment, gesture);
   } else if (gesture.kind === 'viewport') {
-    scheduleOnRN(listener.onViewportChange, gesture.viewport);
+    if (outcome === 'completed') scheduleOnRN(listener.onViewportChange, gesture.viewport);
+    else values.viewport.set(gesture.initialViewport);
   } else if (gesture.kind === 'placement') {
     if (outcome === 'completed') dropPlacement(environment, gesture.placementId, gesture.transform);
     values.lift.set(withSpring(0, DROP_SPRING));

@@ -1,15 +1,9 @@
 import { ClipOp, type SkImage } from 'react-native-skia';
 
-import { MAX_STICKER_EDGE_PX, THUMBNAIL_EDGE_PX, type EncodedCutout } from '../domain/sticker';
+import { MAX_STICKER_EDGE_PX, type EncodedCutout } from '../domain/sticker';
 import { runInDisposalScope } from '../rendering/disposalScope';
-import {
-  drawScaledImage,
-  encodePng,
-  getImageSize,
-  limitLongEdge,
-  renderImage,
-  resizeImage,
-} from '../rendering/skiaImage';
+import { drawScaledImage, encodePng, limitLongEdge, renderImage } from '../rendering/skiaImage';
+import { encodeThumbnail } from '../rendering/thumbnail';
 import { drawSubject } from './drawSubject';
 import { findAlphaBounds, getImageFrame } from './pixels';
 import { clipToPixels, getPointBounds, getRectArea, padRect, uniteRects, type Rect } from './rect';
@@ -46,10 +40,9 @@ export function encodeCutout(image: SkImage): EncodeCutoutResult {
   if (bounds === null) return { status: 'empty' };
   return runInDisposalScope((track) => {
     const trimmed = track(trimImage(image, bounds));
-    const thumbnailSize = limitLongEdge(getImageSize(trimmed), THUMBNAIL_EDGE_PX);
     const cutout = {
       pngBytes: encodePng(trimmed),
-      thumbnailBytes: encodePng(track(resizeImage(trimmed, thumbnailSize))),
+      thumbnailBytes: encodeThumbnail(trimmed),
       width: trimmed.width(),
       height: trimmed.height(),
     };

@@ -12,7 +12,7 @@ import { FILTERS, MAX_OUTLINE_WIDTH, OUTLINE_COLORS } from './stickerStyle';
 /** A sticker's id becomes a file name. */
 const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const edgeSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
-const colorSchema = v.pipe(v.string(), v.hexColor());
+const colorSchema = v.pipe(v.string(), v.regex(/^#[0-9a-f]{6}$/i));
 
 /** Converted to UTC with milliseconds, the form in which timestamps compare as strings. */
 const timestampSchema = v.pipe(

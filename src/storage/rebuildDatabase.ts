@@ -2,6 +2,9 @@ import { attempt, compact, range } from 'es-toolkit';
 
 import { readPngSize } from '../domain/png';
 import type { Sticker } from '../domain/sticker';
+import { runInDisposalScope } from '../rendering/disposalScope';
+import { decodeImage } from '../rendering/skiaImage';
+import { encodeThumbnail } from '../rendering/thumbnail';
 import type { FileStore } from '../services/fileStore';
 import type { Services } from '../services/services';
 import { getStickerPaths, listStoredImagePaths, parseStickerId } from './imageFiles';
@@ -24,7 +27,10 @@ async function recoverSticker(
   const [, size] = attempt(() => readPngSize(pngBytes));
   if (size === null) return null;
   if ((await files.getFileSize(files.getDocumentUri(paths.thumbPath))) === null) {
-    await transaction.writeFile(paths.thumbPath, pngBytes);
+    await transaction.writeFile(
+      paths.thumbPath,
+      runInDisposalScope((track) => encodeThumbnail(track(decodeImage(pngBytes)))),
+    );
   }
   return {
     id,

@@ -33,9 +33,11 @@ export async function upsertStickers(transaction: Transaction, stickers: Sticker
 }
 
 function upsertBatch(transaction: Transaction, stickers: Sticker[]): Promise<void> {
+  // Each `->>` would parse a row's text again, so the row is converted to JSONB once.
   // SQLite's grammar requires a WHERE clause between SELECT and ON CONFLICT.
   return transaction.runStatement(
-    `INSERT INTO stickers (
+    `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+    INSERT INTO stickers (
        id, name, imagePath, thumbPath, width, height, shop, acquiredOn, memo, tags, source,
        importSha256, createdAt, updatedAt
      )
@@ -44,7 +46,7 @@ function upsertBatch(transaction: Transaction, stickers: Sticker[]): Promise<voi
        value ->> 'width', value ->> 'height', value ->> 'shop', value ->> 'acquiredOn',
        value ->> 'memo', value -> 'tags', value ->> 'source', value ->> 'importSha256',
        value ->> 'createdAt', value ->> 'updatedAt'
-     FROM json_each(?) WHERE true
+     FROM batch WHERE true
      ON CONFLICT (id) DO UPDATE SET
        name = excluded.name, shop = excluded.shop, acquiredOn = excluded.acquiredOn,
        memo = excluded.memo, tags = excluded.tags, updatedAt = excluded.updatedAt`,

@@ -9,15 +9,15 @@ test('every control on every screen has a role, a label and a 44 pt target', asy
   app,
   page,
 }) => {
-  /** `landmark` is text that shows that the screen has finished loading. */
-  async function auditScreen(landmark: string): Promise<void> {
-    await page.getByText(landmark, { exact: true }).filter({ visible: true }).first().waitFor();
-    expect.soft(await auditControls(page), landmark).toEqual([]);
+  /** `readyText` is text that shows that the screen has finished loading. */
+  async function auditScreen(readyText: string): Promise<void> {
+    await page.getByText(readyText, { exact: true }).filter({ visible: true }).first().waitFor();
+    expect.soft(await auditControls(page), readyText).toEqual([]);
   }
 
-  async function visitScreen(button: string | RegExp, landmark: string, leaveButton = 'Back') {
+  async function visitScreen(button: string | RegExp, readyText: string, leaveButton = 'Back') {
     await app.pressButton(button);
-    await auditScreen(landmark);
+    await auditScreen(readyText);
     await app.pressButton(leaveButton);
   }
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { BOARD_ASPECTS } from '../src/domain/board';
 import { MAX_PLACEMENT_SCALE, MIN_PLACEMENT_SCALE } from '../src/domain/placement';
 
-export function doubleBetween(min: number, max: number) {
+export function createDoubleArbitrary(min: number, max: number) {
   return fc.double({ min, max, noNaN: true });
 }
 
@@ -15,10 +15,10 @@ export const stickerSizeArbitrary = fc.record({
 });
 
 export const transformArbitrary = fc.record({
-  x: doubleBetween(0, 1),
-  y: doubleBetween(0, 1),
-  scale: doubleBetween(MIN_PLACEMENT_SCALE, MAX_PLACEMENT_SCALE),
-  rotation: doubleBetween(-180, 179),
+  x: createDoubleArbitrary(0, 1),
+  y: createDoubleArbitrary(0, 1),
+  scale: createDoubleArbitrary(MIN_PLACEMENT_SCALE, MAX_PLACEMENT_SCALE),
+  rotation: createDoubleArbitrary(-180, 179),
 });
 
 export const screenPointArbitrary = fc.record({

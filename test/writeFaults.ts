@@ -20,7 +20,7 @@ export async function injectWriteFault(
   let reportTermination = noop;
   const termination = new Promise<void>((resolve) => (reportTermination = resolve));
 
-  function intercept<Name extends string>(
+  function interceptWrites<Name extends string>(
     target: Record<NoInfer<Name>, (...parameters: never[]) => Promise<void>>,
     methodName: Name,
     writePartially: (uri: string) => void = noop,
@@ -41,11 +41,11 @@ export async function injectWriteFault(
 
   // FakeFileStore implements copyFile and moveFile with writeFile.
   const restoreFunctions = [
-    intercept(files, 'writeFile', (uri) => files.contentByUri.set(uri, new Uint8Array(1))),
-    intercept(files, 'deleteFile'),
-    intercept(files, 'deleteDirectory'),
-    intercept(database, 'executeScript'),
-    intercept(database, 'runStatement'),
+    interceptWrites(files, 'writeFile', (uri) => files.contentByUri.set(uri, new Uint8Array(1))),
+    interceptWrites(files, 'deleteFile'),
+    interceptWrites(files, 'deleteDirectory'),
+    interceptWrites(database, 'executeScript'),
+    interceptWrites(database, 'runStatement'),
   ];
 
   return {

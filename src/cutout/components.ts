@@ -1,5 +1,5 @@
+import type { Rect } from '../domain/placementGeometry';
 import type { Grid, LogitMap } from './logitMap';
-import type { Rect } from './rect';
 
 /** The row-major indices of a 4-connected set of cells. */
 export type Component = Int32Array;
@@ -42,8 +42,8 @@ export function findComponents(map: LogitMap, side: 'subject' | 'background'): C
 export function getComponentBounds(component: Component, grid: Grid): Rect {
   const { region, columnCount, rowCount } = grid;
   let [firstColumn, lastColumn, lastIndex] = [columnCount, 0, 0];
-  for (let position = component.length - 1; position >= 0; position--) {
-    const index = component[position];
+  for (let cellNumber = component.length - 1; cellNumber >= 0; cellNumber--) {
+    const index = component[cellNumber];
     const column = index % columnCount;
     if (column < firstColumn) firstColumn = column;
     if (column > lastColumn) lastColumn = column;
@@ -63,8 +63,8 @@ export function getComponentBounds(component: Component, grid: Grid): Rect {
 /** Returns the mean of `values` over the cells of `component`. */
 export function getComponentMean(component: Component, values: Float32Array): number {
   let total = 0;
-  for (let position = component.length - 1; position >= 0; position--) {
-    total += values[component[position]];
+  for (let cellNumber = component.length - 1; cellNumber >= 0; cellNumber--) {
+    total += values[component[cellNumber]];
   }
   return total / component.length;
 }
@@ -73,8 +73,8 @@ export function getComponentMean(component: Component, values: Float32Array): nu
 export function fillComponents(map: LogitMap, components: Component[], logit: number): LogitMap {
   const logits = map.logits.slice();
   for (const component of components) {
-    for (let position = component.length - 1; position >= 0; position--) {
-      logits[component[position]] = logit;
+    for (let cellNumber = component.length - 1; cellNumber >= 0; cellNumber--) {
+      logits[component[cellNumber]] = logit;
     }
   }
   return { ...map, logits };

@@ -1,10 +1,6 @@
-import type { Point } from '../domain/placementGeometry';
+import type { Contour, Point } from '../domain/placementGeometry';
 
-/**
- * A closed polygon whose last point connects to its first. With the y axis pointing down, an outer
- * contour runs clockwise and a hole runs counterclockwise.
- */
-export type Contour = Point[];
+// With the y axis pointing down, an outer contour runs clockwise and a hole runs counterclockwise.
 
 const MIN_POINT_COUNT = 8;
 
@@ -89,11 +85,11 @@ export function getWindingNumber(contour: Contour, { x, y }: Point): number {
   return windingNumber;
 }
 
-function getTurn(start: Point, end: Point, point: Point): number {
+function getCrossProduct(start: Point, end: Point, point: Point): number {
   return (end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x);
 }
 
-/** Drops the loops of at most `maxPointCount` points that moving points past each other forms. */
+/** Removes self-intersecting loops of at most `maxPointCount` points. */
 export function removeLoops(contour: Contour, maxPointCount: number): Contour {
   const pointCount = contour.length;
   const maxLoopLength = Math.min(maxPointCount, Math.floor(pointCount / 3));
@@ -105,8 +101,9 @@ export function removeLoops(contour: Contour, maxPointCount: number): Contour {
       const otherStart = contour[(index + length) % pointCount];
       const otherEnd = contour[(index + length + 1) % pointCount];
       const isCrossing =
-        getTurn(start, end, otherStart) * getTurn(start, end, otherEnd) < 0 &&
-        getTurn(otherStart, otherEnd, start) * getTurn(otherStart, otherEnd, end) < 0;
+        getCrossProduct(start, end, otherStart) * getCrossProduct(start, end, otherEnd) < 0 &&
+        getCrossProduct(otherStart, otherEnd, start) * getCrossProduct(otherStart, otherEnd, end) <
+          0;
       if (!isCrossing) continue;
       for (let offset = 1; offset <= length; offset++) isInLoop[(index + offset) % pointCount] = 1;
       return;

@@ -16,9 +16,9 @@ import {
   type SkVertices,
 } from 'react-native-skia';
 
-import type { Point } from '../domain/placementGeometry';
+import type { Contour, Point } from '../domain/placementGeometry';
 import { runInDisposalScope } from '../rendering/disposalScope';
-import { getNormals, movePoint, type Contour } from './contour';
+import { getNormals, movePoint } from './contour';
 import type { BrushStroke, Subject } from './subject';
 
 // These functions draw in photo pixels; the caller transforms the canvas.

@@ -85,8 +85,8 @@ function scoreProfile(profile: Profile, gradients: Float32Array, surface: Surfac
 export function scoreBorders(profiles: Profile[]): Float32Array[] {
   const gradients = profiles.map(computeGradients);
   const surfaces = estimateSurfaces(profiles, gradients);
-  return profiles.map((profile, position) =>
-    scoreProfile(profile, gradients[position], surfaces[position]),
+  return profiles.map((profile, profileIndex) =>
+    scoreProfile(profile, gradients[profileIndex], surfaces[profileIndex]),
   );
 }
 

@@ -1,12 +1,13 @@
 import { ClipOp, type SkImage } from 'react-native-skia';
 
+import type { Rect } from '../domain/placementGeometry';
 import { MAX_STICKER_EDGE_PX, type EncodedCutout } from '../domain/sticker';
 import { runInDisposalScope } from '../rendering/disposalScope';
 import { drawScaledImage, encodePng, limitLongEdge, renderImage } from '../rendering/skiaImage';
 import { encodeThumbnail } from '../rendering/thumbnail';
 import { drawSubject } from './drawSubject';
 import { findAlphaBounds, getImageFrame } from './pixels';
-import { clipToPixels, getPointBounds, getRectArea, padRect, uniteRects, type Rect } from './rect';
+import { clipToPixels, getPointBounds, getRectArea, padRect, uniteRects } from './rect';
 import type { BrushStroke, Subject } from './subject';
 
 const MARGIN_PX = 8;

@@ -1,13 +1,14 @@
 import { maxBy, sortBy } from 'es-toolkit';
 import type { SkImage } from 'react-native-skia';
 
+import type { Contour, Rect } from '../domain/placementGeometry';
 import { getComponentBounds } from './components';
-import { getSignedArea, type Contour } from './contour';
+import { getSignedArea } from './contour';
 import { findStickerComponents, splitIntoTiles } from './firstPass';
 import { joinLogitMaps, traceContours, type LogitMap } from './logitMap';
 import type { LogitSource } from './logitSources';
 import { readPixelRegion, type PixelRegion } from './pixels';
-import { clipToPixels, getPointBounds, getRectArea, padRect, type Rect } from './rect';
+import { clipToPixels, getPointBounds, getRectArea, padRect } from './rect';
 import { refineContour } from './refineContour';
 import { combinePasses, excludeNeighbors } from './secondPass';
 import type { Subject } from './subject';
@@ -15,7 +16,7 @@ import type { Subject } from './subject';
 /** Reports `progress`, yields to the event loop and rejects if the segmentation has been stopped. */
 export type FinishStep = (progress: number) => Promise<void>;
 
-interface Outline {
+interface TracedSubject {
   contours: Contour[];
   meanLogit: number;
 }
@@ -41,24 +42,24 @@ async function computeOverview(region: Rect, source: LogitSource, finishStep: Fi
 }
 
 /** Returns the outer contour of the one subject in `map`, then its holes. */
-function outlineSubject(map: LogitMap, pixels: PixelRegion): Contour[] {
+function traceSubjectContours(map: LogitMap, pixels: PixelRegion): Contour[] {
   const contours = sortBy(traceContours(map), [(contour) => -getSignedArea(contour)]);
   return contours.map((contour) => refineContour(contour, map, pixels));
 }
 
-function toSubjects(outlines: Outline[], photoImage: SkImage): Subject[] {
+function toSubjects(tracedSubjects: TracedSubject[], photoImage: SkImage): Subject[] {
   const longEdgePx = Math.max(photoImage.width(), photoImage.height());
-  const mostConfident = maxBy(outlines, ({ meanLogit }) => meanLogit);
-  const subjects = outlines.map((outline) => ({
-    contours: outline.contours,
-    bounds: getPointBounds(outline.contours[0]),
-    isConfident: outline === mostConfident || outline.meanLogit >= MIN_CONFIDENT_LOGIT,
+  const mostConfident = maxBy(tracedSubjects, ({ meanLogit }) => meanLogit);
+  const subjects = tracedSubjects.map((traced) => ({
+    contours: traced.contours,
+    bounds: getPointBounds(traced.contours[0]),
+    isConfident: traced === mostConfident || traced.meanLogit >= MIN_CONFIDENT_LOGIT,
     fringeWidthPx: Math.max(MIN_FRINGE_WIDTH_PX, FRINGE_WIDTH_RATIO * longEdgePx),
   }));
   return sortBy(subjects, [({ bounds }) => bounds.y + bounds.height / 2]);
 }
 
-/** Locates subjects in `region` with one pass of `source`, then outlines each from its own crop. */
+/** Locates subjects in `region` with one pass of `source`, then traces each from its own crop. */
 export async function findSubjects(
   photoImage: SkImage,
   region: Rect,
@@ -71,7 +72,7 @@ export async function findSubjects(
   const getProgress = (finishedCount: number) =>
     1 - (1 - FIRST_PASS_PROGRESS) * (1 - finishedCount / components.length);
 
-  const outlines: Outline[] = [];
+  const tracedSubjects: TracedSubject[] = [];
   for (const [index, component] of components.entries()) {
     const bounds = getComponentBounds(component, overview);
     const paddingPx = CROP_PADDING_RATIO * Math.max(bounds.width, bounds.height);
@@ -83,9 +84,9 @@ export async function findSubjects(
     const neighbors = components.filter((other) => other !== component);
     const masks = combinePasses(excludeNeighbors(overview, neighbors), detail, pixels, minAreaPx);
     for (const { map, meanLogit } of masks) {
-      outlines.push({ contours: outlineSubject(map, pixels), meanLogit });
+      tracedSubjects.push({ contours: traceSubjectContours(map, pixels), meanLogit });
     }
     await finishStep(getProgress(index + 1));
   }
-  return toSubjects(outlines, photoImage);
+  return toSubjects(tracedSubjects, photoImage);
 }

@@ -1,8 +1,8 @@
 import { orderBy, range } from 'es-toolkit';
 
+import type { Rect } from '../domain/placementGeometry';
 import { findComponents, type Component } from './components';
 import { getCellArea, type LogitMap } from './logitMap';
-import type { Rect } from './rect';
 
 /** A longer photo is divided into tiles, because resizing it to a square would distort its stickers. */
 const MAX_TILE_ASPECT_RATIO = 2.4;

@@ -34,8 +34,8 @@ function sampleColorBins(
   const { columnCount, rowCount } = grid;
   const { region, rgba } = pixels;
   const bins: number[] = [];
-  for (let position = 0; position < component.length; position += stride) {
-    const index = component[position];
+  for (let cellNumber = 0; cellNumber < component.length; cellNumber += stride) {
+    const index = component[cellNumber];
     const x = Math.floor((((index % columnCount) + 0.5) * region.width) / columnCount);
     const y = Math.floor(((Math.floor(index / columnCount) + 0.5) * region.height) / rowCount);
     const offset = (y * region.width + x) * 4;

@@ -1,8 +1,8 @@
 import { traceLevelContours } from '../domain/levelContours';
-import type { Contour } from './contour';
+import type { Contour, Rect } from '../domain/placementGeometry';
 import { clamp, range } from 'es-toolkit';
 
-import { getRectArea, type Rect } from './rect';
+import { getRectArea } from './rect';
 
 /** Cells in row-major order that divide `region`, a rectangle in photo pixels. */
 export interface Grid {

@@ -1,9 +1,9 @@
 import type { SkImage } from 'react-native-skia';
 
+import type { Rect } from '../domain/placementGeometry';
 import type { SegmentationModel } from '../services/segmentation';
 import type { LogitMap } from './logitMap';
 import { readResizedRegion } from './pixels';
-import type { Rect } from './rect';
 
 /** The side of the square that the bundled model takes and returns. */
 const MODEL_INPUT_SIZE_PX = 192;

@@ -1,8 +1,8 @@
 import { AlphaType, ColorType, FilterMode, MipmapMode, type SkImage } from 'react-native-skia';
 
+import type { Rect } from '../domain/placementGeometry';
 import { runInDisposalScope } from '../rendering/disposalScope';
 import { readRgbaPixels, renderImage } from '../rendering/skiaImage';
-import type { Rect } from './rect';
 
 /** The RGBA bytes of `region`, a rectangle of whole photo pixels. */
 export interface PixelRegion {

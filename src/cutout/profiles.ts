@@ -1,5 +1,4 @@
-import type { Point } from '../domain/placementGeometry';
-import type { Contour } from './contour';
+import type { Contour, Point } from '../domain/placementGeometry';
 import { createLogitSampler, type LogitMap } from './logitMap';
 import type { PixelRegion } from './pixels';
 
@@ -44,16 +43,26 @@ function createColorSampler({ region, rgba }: PixelRegion) {
     row = row < 0 ? 0 : row > maxRow ? maxRow : row;
     const upper = (row >> 8) * rowBytes + (column >> 8) * 4;
     const lower = upper + rowBytes;
-    // The weights of the lower right, lower left, upper right and upper left pixel.
-    const d = ((column & 255) * (row & 255)) >> 8;
-    const c = (row & 255) - d;
-    const b = (column & 255) - d;
-    const a = 256 - b - c - d;
-    const red = a * rgba[upper] + b * rgba[upper + 4] + c * rgba[lower] + d * rgba[lower + 4];
+    // The bilinear weights of the four pixels, in 256ths.
+    const lowerRight = ((column & 255) * (row & 255)) >> 8;
+    const lowerLeft = (row & 255) - lowerRight;
+    const upperRight = (column & 255) - lowerRight;
+    const upperLeft = 256 - upperRight - lowerLeft - lowerRight;
+    const red =
+      upperLeft * rgba[upper] +
+      upperRight * rgba[upper + 4] +
+      lowerLeft * rgba[lower] +
+      lowerRight * rgba[lower + 4];
     const green =
-      a * rgba[upper + 1] + b * rgba[upper + 5] + c * rgba[lower + 1] + d * rgba[lower + 5];
+      upperLeft * rgba[upper + 1] +
+      upperRight * rgba[upper + 5] +
+      lowerLeft * rgba[lower + 1] +
+      lowerRight * rgba[lower + 5];
     const blue =
-      a * rgba[upper + 2] + b * rgba[upper + 6] + c * rgba[lower + 2] + d * rgba[lower + 6];
+      upperLeft * rgba[upper + 2] +
+      upperRight * rgba[upper + 6] +
+      lowerLeft * rgba[lower + 2] +
+      lowerRight * rgba[lower + 6];
     profile.luma[index] = (red + green + blue) * LUMA_SCALE;
     profile.redGreen[index] = (red - green) * RED_GREEN_SCALE;
     profile.yellowBlue[index] = (red + green - 2 * blue) * YELLOW_BLUE_SCALE;
@@ -62,9 +71,9 @@ function createColorSampler({ region, rgba }: PixelRegion) {
 
 /** Averages each profile's colours with its neighbours', which weakens texture but not the edge. */
 function blurAlongContour(profiles: Profile[]): Profile[] {
-  return profiles.map((profile, position) => {
-    const previous = profiles[(position || profiles.length) - 1];
-    const next = profiles[(position + 1) % profiles.length];
+  return profiles.map((profile, profileIndex) => {
+    const previous = profiles[(profileIndex || profiles.length) - 1];
+    const next = profiles[(profileIndex + 1) % profiles.length];
     const blurChannel = (channel: keyof Profile) => {
       const [before, values, after] = [previous[channel], profile[channel].slice(), next[channel]];
       for (let index = values.length - 1; index >= 0; index--) {
@@ -91,8 +100,8 @@ export function sampleProfiles(
 ): Profile[] {
   const sampleLogit = createLogitSampler(map);
   const sampleColor = createColorSampler(pixels);
-  const profiles = contour.map((point, position) => {
-    const step = steps[position];
+  const profiles = contour.map((point, profileIndex) => {
+    const step = steps[profileIndex];
     const profile = createProfile(2 * stepCount + 1);
     for (let index = 0; index <= 2 * stepCount; index++) {
       const x = point.x + (index - stepCount) * step.x;

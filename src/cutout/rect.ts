@@ -1,8 +1,6 @@
 import { clamp } from 'es-toolkit';
 
-import type { Point, Size } from '../domain/placementGeometry';
-
-export type Rect = Point & Size;
+import type { Point, Rect, Size } from '../domain/placementGeometry';
 
 /** Returns the smallest rectangle that contains `points`, which must not be empty. */
 export function getPointBounds(points: Point[]): Rect {

@@ -1,3 +1,4 @@
+import type { Contour } from '../domain/placementGeometry';
 import {
   getNormals,
   getSignedArea,
@@ -5,7 +6,6 @@ import {
   removeLoops,
   resampleContour,
   smoothContour,
-  type Contour,
 } from './contour';
 import { CONTEXT_SAMPLE_COUNT, scoreBorders, scoreGradients } from './edgeScores';
 import type { LogitMap } from './logitMap';

@@ -1,5 +1,6 @@
 import { delay, maxBy } from 'es-toolkit';
 
+import type { Rect } from '../domain/placementGeometry';
 import { decodeImage } from '../rendering/skiaImage';
 import type { Services } from '../services/services';
 import { getSignedArea } from './contour';
@@ -7,7 +8,7 @@ import { findSubjects, type FinishStep } from './findSubjects';
 import { hasTransparentBackground, type Photo } from './loadPhoto';
 import { createMaskSource, createModelSource } from './logitSources';
 import { findAlphaBounds, getImageFrame } from './pixels';
-import { clipToPixels, getRectArea, padRect, type Rect } from './rect';
+import { clipToPixels, getRectArea, padRect } from './rect';
 import { createCropSubject, type Subject } from './subject';
 
 export const SEGMENTATION_TIMEOUT_MS = 15_000;

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 
-import type { Point } from '../domain/placementGeometry';
-import { getWindingNumber, type Contour } from './contour';
-import { getPointBounds, type Rect } from './rect';
+import type { Contour, Point, Rect } from '../domain/placementGeometry';
+import { getWindingNumber } from './contour';
+import { getPointBounds } from './rect';
 
 /** One sticker in a photo. It is plain data in photo pixels and needs no disposal. */
 export interface Subject {

@@ -57,11 +57,13 @@ export function estimateSurfaces(
   profiles: Profile[],
   gradients: Float32Array[],
 ): SurfaceStatistics[] {
-  const moments = profiles.map((profile, position) => sumMoments(profile, gradients[position]));
-  return moments.map((_, position) => {
+  const moments = profiles.map((profile, profileIndex) =>
+    sumMoments(profile, gradients[profileIndex]),
+  );
+  return moments.map((_, profileIndex) => {
     const sums = new Array<number>(MOMENT_COUNT).fill(0);
     for (let offset = -WINDOW_RADIUS; offset <= WINDOW_RADIUS; offset++) {
-      const neighbor = moments[(position + offset + moments.length) % moments.length];
+      const neighbor = moments[(profileIndex + offset + moments.length) % moments.length];
       for (let index = 0; index < MOMENT_COUNT; index++) sums[index] += neighbor[index];
     }
     return toStatistics(sums);

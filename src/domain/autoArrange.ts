@@ -27,7 +27,7 @@ function getRelativeScale({ width, height }: Size, placementCount: number, rando
   return (boost * jitter) ** (1 - (0.8 * placementCount) / MAX_PLACEMENT_COUNT);
 }
 
-function getTilt(random: () => number): number {
+function sampleTiltDegrees(random: () => number): number {
   const tilt = MIN_TILT_DEGREES + random() * (MAX_TILT_DEGREES - MIN_TILT_DEGREES);
   return random() < 0.5 ? -tilt : tilt;
 }
@@ -47,7 +47,7 @@ export function autoArrange(
   const candidates = unlocked.map((placement) => {
     const stickerSize = stickerSizes[placement.stickerId];
     const scale = getRelativeScale(stickerSize, unlocked.length, random);
-    const tilted = { ...placement, scale, rotation: getTilt(random) };
+    const tilted = { ...placement, scale, rotation: sampleTiltDegrees(random) };
     return { tilted, footprint: getFootprint(tilted, stickerSize, boardSize), sortKey: random() };
   });
   const shuffled = sortBy(candidates, ['sortKey']);

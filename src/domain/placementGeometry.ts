@@ -10,6 +10,11 @@ export interface Size {
   height: number;
 }
 
+export interface Rect extends Point, Size {}
+
+/** A closed polygon: its last point connects to its first. */
+export type Contour = Point[];
+
 /** A sticker's rotated rectangle, in the units of the `boardSize` that it was computed for. */
 export interface PlacementFrame extends Size {
   centerX: number;

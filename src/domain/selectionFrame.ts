@@ -6,9 +6,10 @@ import {
   toBoardPoint,
   type PlacementFrame,
   type Point,
+  type Rect,
   type Size,
 } from './placementGeometry';
-import { projectToScreen, type Rect, type Viewport } from './viewport';
+import { projectToScreen, type Viewport } from './viewport';
 
 const PADDING_PT = 2;
 /** Leaves room to touch a small sticker between its handles. */

@@ -10,7 +10,7 @@ export interface Motion {
 }
 
 /** Shorter distances give an unstable angle and ratio. */
-const MIN_RADIUS = 1;
+const MIN_RADIUS_PT = 1;
 
 /** Returns how `end` differs from `start` in distance and angle, each seen from its own pivot. */
 function comparePolar(start: Point, startPivot: Point, end: Point, endPivot: Point) {
@@ -21,8 +21,8 @@ function comparePolar(start: Point, startPivot: Point, end: Point, endPivot: Poi
     Math.atan2(endVector.y, endVector.x) - Math.atan2(startVector.y, startVector.x);
   return {
     scaleRatio:
-      Math.max(Math.hypot(endVector.x, endVector.y), MIN_RADIUS) /
-      Math.max(Math.hypot(startVector.x, startVector.y), MIN_RADIUS),
+      Math.max(Math.hypot(endVector.x, endVector.y), MIN_RADIUS_PT) /
+      Math.max(Math.hypot(startVector.x, startVector.y), MIN_RADIUS_PT),
     rotation: (angleRadians * 180) / Math.PI,
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { doubleBetween, screenPointArbitrary } from '../../test/placementArbitraries';
+import { createDoubleArbitrary, screenPointArbitrary } from '../../test/placementArbitraries';
 import { createBoardLayout, fitViewport, projectToScreen, zoomViewport } from './viewport';
 
 const STAGE = { x: 10, y: 100, width: 300, height: 400 };
@@ -32,7 +32,7 @@ test('no pan or zoom uncovers the stage', () => {
     fc.property(
       screenPointArbitrary,
       screenPointArbitrary,
-      doubleBetween(0, 10),
+      createDoubleArbitrary(0, 10),
       (boardPoint, screenPoint, zoom) => {
         const viewport = zoomViewport(boardPoint, screenPoint, zoom, LAYOUT);
 

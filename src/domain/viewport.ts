@@ -1,10 +1,8 @@
 import { clampNumber } from './clampNumber';
-import type { Point, Size } from './placementGeometry';
+import type { Point, Rect, Size } from './placementGeometry';
 
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 5;
-
-export interface Rect extends Point, Size {}
 
 /** Maps board points to the screen: `x` and `y` are the screen position of the board's top left. */
 export interface Viewport extends Point {

@@ -1,10 +1,7 @@
 import { traceLevelContours } from '../domain/levelContours';
-import type { Point } from '../domain/placementGeometry';
+import type { Contour, Point } from '../domain/placementGeometry';
 import type { Layer } from './layer';
 import { readAlphaPixels } from './skiaImage';
-
-/** A closed polygon in sticker units. */
-export type Contour = Point[];
 
 /** Below one half, so that a part thinner than a pixel still has a contour. */
 const ALPHA_LEVEL = 64.5;

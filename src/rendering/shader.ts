@@ -43,7 +43,7 @@ float2 rotatePoint(float2 point, float angle) {
   return float2(point.x * cosine - point.y * sine, point.x * sine + point.y * cosine);
 }
 
-// Returns the anti-aliased coverage of a pixel whose centre lies depth inside a shape.
+// Returns a pixel's anti-aliased coverage. depth is its centre's signed distance inside the shape.
 float getCoverage(float depth, float pixelSize) {
   return saturate(depth / pixelSize + 0.5);
 }

@@ -1,10 +1,11 @@
 import { once } from 'es-toolkit';
 import type { SkCanvas, SkImage } from 'react-native-skia';
 
+import type { Contour } from '../domain/placementGeometry';
 import { hashText } from '../domain/random';
 import type { Sticker } from '../domain/sticker';
 import type { FileStore } from '../services/fileStore';
-import { traceLayerContours, type Contour } from './contours';
+import { traceLayerContours } from './contours';
 import { runInDisposalScope } from './disposalScope';
 import { getStickerFrame, type Layer } from './layer';
 import { createFillPaint, createPolygonPath, createStrokePaint } from './paint';

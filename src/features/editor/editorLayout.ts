@@ -1,6 +1,6 @@
 import { ASPECT_RATIOS, type BoardAspect } from '../../domain/board';
 import { getFootprint } from '../../domain/placementFootprint';
-import type { Size } from '../../domain/placementGeometry';
+import type { Rect, Size } from '../../domain/placementGeometry';
 import type { SizedPlacement } from '../../domain/selectionFrame';
 import { MAX_OUTLINE_WIDTH, OUTLINE_COLORS } from '../../domain/stickerStyle';
 import {
@@ -8,7 +8,6 @@ import {
   createBoardLayout,
   fitViewport,
   type BoardLayout,
-  type Rect,
   type Viewport,
 } from '../../domain/viewport';
 import { MIN_TARGET_SIZE, radii, SHORT_WINDOW_HEIGHT, spacing } from '../../ui/theme';

@@ -28,7 +28,7 @@ half4 main(float2 position) {
 }
 `);
 
-/** Draws a line of constant width along each crest of the gradient, in the colour of its gas. */
+/** Draws a line of constant width along each crest of the gradient, in the colour of its tubeColor. */
 const drawCrests = defineShader(`
 uniform shader artwork;
 uniform shader gradient;
@@ -40,7 +40,7 @@ const float SIDE_DISTANCE = 0.75;
 const float2 CONTRAST_RANGE = float2(0.13, 0.2);
 const float MIN_ACCENT_CHROMA = 0.14;
 const float FALLBACK_WEIGHT = 0.00012;
-const float3 DEFAULT_GAS = float3(0.2, 0.85, 1.0);
+const float3 DEFAULT_TUBE_COLOR = float3(0.2, 0.85, 1.0);
 
 // Returns a colour's hue at full brightness, weighted by how clearly the colour has a hue.
 float4 getWeightedHue(float3 color) {
@@ -71,10 +71,10 @@ half4 main(float2 position) {
 
   float4 hue = getWeightedHue(sideA.rgb) + getWeightedHue(sideB.rgb);
   // An edge between greys takes the accent's hue, so that a colour cast does not decide it.
-  float4 fallback = getWeightedHue(getChroma(accentColor) > MIN_ACCENT_CHROMA ? accentColor : DEFAULT_GAS);
+  float4 fallback = getWeightedHue(getChroma(accentColor) > MIN_ACCENT_CHROMA ? accentColor : DEFAULT_TUBE_COLOR);
   hue += FALLBACK_WEIGHT * fallback / fallback.a;
-  float3 gas = hue.rgb / getMaxChannel(hue.rgb);
-  return premultiply(mix(gas, float3(1), 0.06), coverage);
+  float3 tubeColor = hue.rgb / getMaxChannel(hue.rgb);
+  return premultiply(mix(tubeColor, float3(1), 0.06), coverage);
 }
 `);
 

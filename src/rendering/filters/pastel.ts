@@ -34,8 +34,8 @@ half4 main(float2 position) {
 
   // Chalk skips the pits of the paper, in short diagonal strokes.
   float2 strokePosition = rotatePoint(position, 0.7) + noiseOffset;
-  float tooth = 0.55 * getNoise(strokePosition * 2.8) + 0.45 * getNoise(strokePosition * float2(0.3, 1.7));
-  float chalk = (tooth - 0.42) * getDetailVisibility(0.8, pixelSize);
+  float paperNoise = 0.55 * getNoise(strokePosition * 2.8) + 0.45 * getNoise(strokePosition * float2(0.3, 1.7));
+  float chalk = (paperNoise - 0.42) * getDetailVisibility(0.8, pixelSize);
   return premultiply(mix(pastel, float3(1), 2.0 * CHALK_STRENGTH * chalk), source.a);
 }
 `);

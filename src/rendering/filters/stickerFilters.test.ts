@@ -23,7 +23,7 @@ function sampleRow({ getColor }: Rendering, startX: number, endX: number, y = 0)
   );
 }
 
-function countPeaks(values: number[]): number {
+function countMeanCrossings(values: number[]): number {
   const level = mean(values);
   return values.filter((value, index) => value > level && values[index - 1] <= level).length;
 }
@@ -90,7 +90,7 @@ describe('retro', () => {
 
     const greens = sampleRow(rendering, -20, 20).map(([, green]) => green);
     expect(getRange(greens)).toBeGreaterThan(60);
-    expect(countPeaks(greens)).toBeGreaterThan(12);
+    expect(countMeanCrossings(greens)).toBeGreaterThan(12);
   });
 
   test('turns white into cream paper', async () => {
@@ -186,7 +186,7 @@ describe('wappen', () => {
     const greens = sampleRow(rendering, -18, 18).map(([, green]) => green);
 
     expect(getRange(greens)).toBeGreaterThan(25);
-    expect(countPeaks(greens)).toBeGreaterThan(8);
+    expect(countMeanCrossings(greens)).toBeGreaterThan(8);
   });
 
   test('sews the border in the outline colour', () => {
@@ -194,7 +194,7 @@ describe('wappen', () => {
   });
 
   test('lays the border threads across the contour', () => {
-    expect(countPeaks(sampleBorder().map(getBrightness))).toBeGreaterThan(8);
+    expect(countMeanCrossings(sampleBorder().map(getBrightness))).toBeGreaterThan(8);
   });
 
   test('sews the border in the accent colour if there is no outline', async () => {

@@ -3,18 +3,18 @@ import { defineShader } from '../shader';
 import { isDarkTint, type Pattern } from './pattern';
 
 /** The sky runs from the tint through these two colours. */
-const DAWN_COLORS = ['#FFD0C8', '#FFEBA6'];
-const TWILIGHT_COLORS = ['#DFCBFA', '#9FD2F5'];
-const DUSK_COLORS = ['#8A4C9C', '#FF9E7D'];
+const WARM_TINT_END_COLORS = ['#FFD0C8', '#FFEBA6'];
+const COOL_TINT_END_COLORS = ['#DFCBFA', '#9FD2F5'];
+const DARK_TINT_END_COLORS = ['#8A4C9C', '#FF9E7D'];
 
 /** A warm tint fades to cool colours, and any other tint to warm ones. */
-function selectSkyColors(tint: string): string[] {
-  if (isDarkTint(tint)) return DUSK_COLORS;
+function selectEndColors(tint: string): string[] {
+  if (isDarkTint(tint)) return DARK_TINT_END_COLORS;
   const [red, , blue] = toRgb(tint);
-  return red > blue ? TWILIGHT_COLORS : DAWN_COLORS;
+  return red > blue ? COOL_TINT_END_COLORS : WARM_TINT_END_COLORS;
 }
 
-const drawSky = defineShader(`
+const drawGradient = defineShader(`
 uniform float3 colors[3];
 uniform float2 size;
 uniform float pixelSize;
@@ -34,7 +34,7 @@ half4 main(float2 position) {
 export const gradient: Pattern = {
   defaultTint: '#A9D8F5',
   draw(canvas, { width, height, pixelSize, tint }) {
-    const colors = [tint, ...selectSkyColors(tint)].map(toRgb);
-    drawSky(canvas, { colors, size: [width, height], pixelSize });
+    const colors = [tint, ...selectEndColors(tint)].map(toRgb);
+    drawGradient(canvas, { colors, size: [width, height], pixelSize });
   },
 };

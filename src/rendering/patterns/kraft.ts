@@ -23,11 +23,11 @@ float getFiber(float2 position, float cellSize) {
 }
 
 half4 main(float2 position) {
-  float clouds = getNoise(position / 14.0) + 0.8 * getNoise(position / float2(3.6, 1.3)) - 0.9;
+  float coarseNoise = getNoise(position / 14.0) + 0.8 * getNoise(position / float2(3.6, 1.3)) - 0.9;
   float pulp = getNoise(position / float2(0.9, 0.35)) - 0.5;
   float grain = (getNoise(position * 6.0) - 0.5) * getDetailVisibility(0.33, pixelSize);
   float fibers = getFiber(position, 4.3) + getFiber(position + 31.0, 2.9) + getFiber(position + 77.0, 1.9);
-  float shade = 0.04 * clouds + 0.045 * pulp + 0.07 * grain + 0.36 * fibers;
+  float shade = 0.04 * coarseNoise + 0.045 * pulp + 0.07 * grain + 0.36 * fibers;
   return half4(saturate(min(tint, 0.97) + shade * (0.45 + 0.35 * tint.r)), 1);
 }
 `);

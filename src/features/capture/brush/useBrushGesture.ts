@@ -5,9 +5,9 @@ import type { SkImage } from 'react-native-skia';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getImageFrame } from '../../../cutout/pixels';
-import { padRect, type Rect } from '../../../cutout/rect';
+import { padRect } from '../../../cutout/rect';
 import type { BrushStroke } from '../../../cutout/subject';
-import type { Size } from '../../../domain/placementGeometry';
+import type { Rect, Size } from '../../../domain/placementGeometry';
 import { fitViewport } from '../../../domain/viewport';
 import {
   addTouch,

@@ -5,8 +5,9 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { SkImage } from 'react-native-skia';
 
 import { getImageFrame } from '../../../cutout/pixels';
-import { padRect, type Rect } from '../../../cutout/rect';
+import { padRect } from '../../../cutout/rect';
 import type { CropShape } from '../../../cutout/subject';
+import type { Rect } from '../../../domain/placementGeometry';
 import { PhotoCanvas } from '../review/PhotoCanvas';
 import { constrainBox, dragBox } from './regionBox';
 import { RegionOverlay } from './RegionOverlay';

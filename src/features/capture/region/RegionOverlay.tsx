@@ -1,8 +1,8 @@
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { Fill, Group, Path, RoundedRect } from 'react-native-skia';
 
-import type { Rect } from '../../../cutout/rect';
 import { getCropCornerRadii, type CropShape } from '../../../cutout/subject';
+import type { Rect } from '../../../domain/placementGeometry';
 import { THEMES } from '../../../ui/theme';
 import { PHOTO_SCRIM_COLOR, PHOTO_SCRIM_OPACITY } from '../review/PhotoCanvas';
 

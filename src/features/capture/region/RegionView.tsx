@@ -4,8 +4,8 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import type { Photo } from '../../../cutout/loadPhoto';
 import { getImageFrame } from '../../../cutout/pixels';
-import type { Rect } from '../../../cutout/rect';
 import { createCropSubject, CROP_SHAPES, type CropShape } from '../../../cutout/subject';
+import type { Rect } from '../../../domain/placementGeometry';
 import { AnnouncedText } from '../../../ui/AnnouncedText';
 import { Button } from '../../../ui/Button';
 import { ButtonRow } from '../../../ui/ButtonRow';

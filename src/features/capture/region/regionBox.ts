@@ -1,6 +1,5 @@
-import type { Rect } from '../../../cutout/rect';
 import { clampNumber } from '../../../domain/clampNumber';
-import type { Point, Size } from '../../../domain/placementGeometry';
+import type { Point, Rect, Size } from '../../../domain/placementGeometry';
 
 const INITIAL_SIZE_RATIO = 0.6;
 const MIN_SIZE_PT = 24;

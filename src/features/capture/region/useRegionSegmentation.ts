@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { Photo } from '../../../cutout/loadPhoto';
-import type { Rect } from '../../../cutout/rect';
 import { segmentRegion } from '../../../cutout/segmentSubjects';
+import type { Rect } from '../../../domain/placementGeometry';
 import { useServices } from '../../../services/useServices';
 import { playHaptic } from '../../../ui/haptics';
 import { useExclusiveAction } from '../../../ui/useExclusiveAction';

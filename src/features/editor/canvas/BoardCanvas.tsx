@@ -4,8 +4,8 @@ import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { Canvas, ClipOp, Picture, type SkCanvas } from 'react-native-skia';
 
 import { usePictureDisposal } from '../../../components/usePictureDisposal';
-import type { Size } from '../../../domain/placementGeometry';
-import { getVisibleBoardRect, type Rect } from '../../../domain/viewport';
+import type { Rect, Size } from '../../../domain/placementGeometry';
+import { getVisibleBoardRect } from '../../../domain/viewport';
 import { drawBoard } from '../../../rendering/drawBoard';
 import { recordPicture } from '../../../rendering/recordPicture';
 import { radii, spacing } from '../../../ui/theme';

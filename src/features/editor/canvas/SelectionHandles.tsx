@@ -6,8 +6,8 @@ import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
+import type { Rect } from '../../../domain/placementGeometry';
 import { getHandlePosition, HANDLES, type Handle } from '../../../domain/selectionFrame';
-import type { Rect } from '../../../domain/viewport';
 import { radii, shadows } from '../../../ui/theme';
 import { MARK_COLORS } from './drawOverlays';
 import type { Selection } from './useSelectionFrame';

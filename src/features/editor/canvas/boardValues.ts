@@ -1,8 +1,9 @@
 import { makeMutable, type SharedValue } from 'react-native-reanimated';
 
 import type { Background } from '../../../domain/background';
+import type { Rect } from '../../../domain/placementGeometry';
 import type { SizedPlacement } from '../../../domain/selectionFrame';
-import type { Rect, Viewport } from '../../../domain/viewport';
+import type { Viewport } from '../../../domain/viewport';
 import type { BoardScene } from '../../../rendering/sceneLoader';
 import type { Framing } from '../editorLayout';
 import type { BoardGesture } from '../gesture/boardGesture';

@@ -1,8 +1,7 @@
 import { BlurStyle, PaintStyle, Skia, type SkCanvas, type SkPaint } from 'react-native-skia';
 
-import type { PlacementFrame, Point } from '../../../domain/placementGeometry';
+import type { PlacementFrame, Point, Rect } from '../../../domain/placementGeometry';
 import type { Guides } from '../../../domain/snapping';
-import type { Rect } from '../../../domain/viewport';
 import { runInDisposalScope } from '../../../rendering/disposalScope';
 import { radii, THEMES } from '../../../ui/theme';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { buildPlacement } from '../../../../test/builders';
-import { doubleBetween } from '../../../../test/placementArbitraries';
+import { createDoubleArbitrary } from '../../../../test/placementArbitraries';
 import type { Placement } from '../../../domain/placement';
 import { rotateVector } from '../../../domain/placementGeometry';
 import { createBoardLayout } from '../../../domain/viewport';
@@ -68,7 +68,7 @@ test('a sticker without an image is hit within its frame', () => {
 
 test('the hit region rotates with the sticker', () => {
   fc.assert(
-    fc.property(doubleBetween(-180, 180), (rotation) => {
+    fc.property(createDoubleArbitrary(-180, 180), (rotation) => {
       const { x, y } = rotateVector({ x: 25, y: 0 }, rotation);
 
       expect(findIdAt(150 - x, 200 - y, [{ id: 'leftHalf', rotation }])).toBe('leftHalf');

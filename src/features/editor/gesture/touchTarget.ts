@@ -2,6 +2,7 @@ import {
   getPlacementFrame,
   toStickerPoint,
   type Point,
+  type Rect,
   type Size,
 } from '../../../domain/placementGeometry';
 import {
@@ -14,7 +15,6 @@ import {
   getVisibleBoardRect,
   projectToBoard,
   type BoardLayout,
-  type Rect,
   type Viewport,
 } from '../../../domain/viewport';
 import { isStickerOpaqueAt, type HitMask } from '../../../rendering/hitMask';

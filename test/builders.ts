@@ -1,4 +1,4 @@
-import { DEFAULT_BACKGROUND } from '../src/domain/background';
+import { DEFAULT_BACKGROUND, type Background } from '../src/domain/background';
 import type { Board } from '../src/domain/board';
 import type { Placement } from '../src/domain/placement';
 import type { Sticker } from '../src/domain/sticker';
@@ -54,4 +54,8 @@ export function buildPlacement(overrides: Partial<Placement> = {}): Placement {
     ...PLAIN_STYLE,
     ...overrides,
   };
+}
+
+export function buildSolidBackground(color: string): Background {
+  return { kind: 'solid', color, patternId: null, photoPath: null };
 }

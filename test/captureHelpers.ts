@@ -1,17 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { Point } from '../src/domain/placementGeometry';
 import type { Sticker } from '../src/domain/sticker';
+import type { Touch } from '../src/domain/touches';
 import { decodeImage, encodePng, readRgbaPixels } from '../src/rendering/skiaImage';
+import { selectAllStickers } from '../src/storage/stickerRows';
 import { createFakeServices, type FakeServices } from './createFakeServices';
 import { buildImage } from './cutoutHelpers';
-import { pressButton } from './renderApp';
+import { pressButton, renderApp } from './renderApp';
 import { createPaint } from './renderingHelpers';
-
-// On the phone, gesture-handler's native module installs this function.
-Object.assign(globalThis, { _setGestureStateSync: () => undefined });
+import type { CollectionSeed } from './seedCollection';
+import { fireGestureTouches, type TouchPhase } from './touchEvents';
 
 const STAGE_SIZE = { width: 300, height: 300 };
 /** Where the brush first shows the centre of a cutout, in stage points. */
@@ -70,15 +70,9 @@ export async function waitForView(title: string): Promise<void> {
   });
 }
 
-/** Delivers a touch event to the brush as gesture-handler does. Points are in stage points. */
-export async function fireBrushTouches(
-  phase: 'Down' | 'Move' | 'Up' | 'Cancel',
-  changedTouches: (Point & { id: number })[],
-): Promise<void> {
-  const { config } = getByGestureTestId('brush-gesture') as unknown as {
-    config: Record<string, (event: object) => void>;
-  };
-  await act(async () => config[`onTouches${phase}`]({ changedTouches }));
+/** `changedTouches` are in stage points. */
+export function fireBrushTouches(phase: TouchPhase, changedTouches: Touch[]): Promise<void> {
+  return fireGestureTouches('brush-gesture', phase, changedTouches);
 }
 
 export async function drawStroke(start: Point, end = start): Promise<void> {
@@ -98,4 +92,31 @@ export async function readAlphas({ files }: FakeServices, sticker: Sticker, poin
   return points.map(
     ({ x, y }) => rgba[(Math.floor(y * height) * width + Math.floor(x * width)) * 4 + 3],
   );
+}
+
+export async function renderCapture(services: FakeServices, seed: CollectionSeed = {}) {
+  await renderApp(seed, services);
+  await openCapture();
+}
+
+/** Launches the app, photographs `discCount` discs and waits for their review. */
+export async function reviewDiscs(
+  services: FakeServices,
+  discCount: number,
+  seed?: CollectionSeed,
+) {
+  await renderCapture(services, seed);
+  await takePhoto(services, buildDiscPhoto(discCount));
+  await waitForView(discCount === 1 ? 'Check the cutout' : `${discCount} stickers found`);
+}
+
+/** Returns the saved stickers, newest first. */
+export async function readStickers({ openDatabase }: FakeServices): Promise<Sticker[]> {
+  return selectAllStickers(await openDatabase());
+}
+
+export async function saveSticker(services: FakeServices): Promise<Sticker> {
+  await pressButton('Save sticker');
+  await waitForStickerDetail();
+  return (await readStickers(services))[0];
 }

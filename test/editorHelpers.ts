@@ -1,5 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
 import type { Point } from '../src/domain/placementGeometry';
@@ -9,9 +8,7 @@ import type { Storage } from '../src/storage/storage';
 import { spacing } from '../src/ui/theme';
 import { pressButton, renderApp } from './renderApp';
 import type { BoardSeed } from './seedCollection';
-
-// On the phone, gesture-handler's native module installs this function.
-Object.assign(globalThis, { _setGestureStateSync: () => undefined });
+import { fireGestureTouches, type TouchPhase } from './touchEvents';
 
 export async function openBoard(title: string): Promise<void> {
   await pressButton(title);
@@ -43,12 +40,9 @@ function toTouches(boardPoints: Point[]) {
   }));
 }
 
-/** Delivers a touch event as gesture-handler does. `boardPoints` are fractions of the board. */
-export async function fireTouches(phase: 'Down' | 'Move' | 'Up' | 'Cancel', boardPoints: Point[]) {
-  const { config } = getByGestureTestId('board-gesture') as unknown as {
-    config: Record<string, (event: object) => void>;
-  };
-  await act(async () => config[`onTouches${phase}`]({ changedTouches: toTouches(boardPoints) }));
+/** `boardPoints` are fractions of the board. */
+export function fireTouches(phase: TouchPhase, boardPoints: Point[]): Promise<void> {
+  return fireGestureTouches('board-gesture', phase, toTouches(boardPoints));
 }
 
 export async function performGesture(startPoints: Point[], endPoints = startPoints): Promise<void> {

@@ -1,7 +1,6 @@
 import { delay } from 'es-toolkit';
 import { PaintStyle, Skia, type SkCanvas, type SkImage } from 'react-native-skia';
 
-import type { Background } from '../src/domain/background';
 import { THUMBNAIL_EDGE_PX } from '../src/domain/sticker';
 import { PLAIN_STYLE, type StickerStyle } from '../src/domain/stickerStyle';
 import type { BoardScene, SceneLoader } from '../src/rendering/sceneLoader';
@@ -41,10 +40,6 @@ export const drawRing: DrawArtwork = (canvas) => {
   paint.setStrokeWidth(20);
   canvas.drawCircle(0, 0, 38, paint);
 };
-
-export function buildSolidBackground(color: string): Background {
-  return { kind: 'solid', color, patternId: null, photoPath: null };
-}
 
 /** Writes the image and the thumbnail of a square sticker. */
 export async function storeSticker(

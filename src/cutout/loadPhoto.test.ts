@@ -1,9 +1,10 @@
-import { Skia } from 'react-native-skia';
+import { PNG } from 'pngjs';
+import { ImageFormat, Skia } from 'react-native-skia';
 
 import { createFakeServices } from '../../test/createFakeServices';
 import { buildImage, encodeJpeg } from '../../test/cutoutHelpers';
 import { readSample } from '../../test/samples';
-import { encodePng, getImageSize } from '../rendering/skiaImage';
+import { encodePng, getImageSize, readRgbaPixels } from '../rendering/skiaImage';
 import { loadPhoto, releasePhoto, type LoadPhotoResult } from './loadPhoto';
 
 const SOURCE_URI = 'file:///picker/source';
@@ -21,6 +22,12 @@ function getPhoto(result: LoadPhotoResult) {
 }
 
 const buildJpeg = () => encodeJpeg(buildImage(40, 30, 'red'));
+
+function encodeGreyscalePng(width: number, height: number, level: number): Uint8Array {
+  const image = new PNG({ width, height });
+  image.data.fill(Uint8Array.of(level, level, level, 255));
+  return PNG.sync.write(image, { colorType: 0 });
+}
 
 /** Inserts an APP1 segment that holds a complete JPEG, as an EXIF thumbnail does. */
 function insertThumbnail(jpeg: Uint8Array) {
@@ -74,4 +81,16 @@ test('releasePhoto deletes the normalised file and keeps the source', async () =
   releasePhoto(services, getPhoto(result));
 
   expect(listUris()).toEqual([SOURCE_URI]);
+});
+
+test.each([
+  ['WebP', () => buildImage(40, 30, 'gray').encodeToBytes(ImageFormat.WEBP, 100)],
+  ['a greyscale PNG', () => encodeGreyscalePng(40, 30, 128)],
+])('%s gives the same pixels as a JPEG', async (_, buildBytes) => {
+  const readPixels = async (bytes: Uint8Array) =>
+    readRgbaPixels(getPhoto((await loadBytes(bytes)).result).image);
+
+  expect(await readPixels(buildBytes())).toEqual(
+    await readPixels(encodeJpeg(buildImage(40, 30, 'gray'))),
+  );
 });

@@ -3,8 +3,9 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
+import { buildSolidBackground } from '../../test/builders';
 import { createFakeServices } from '../../test/createFakeServices';
-import { buildSolidBackground, readPngPixels } from '../../test/renderingHelpers';
+import { readPngPixels } from '../../test/renderingHelpers';
 import { readSample } from '../../test/samples';
 import { seedCollection } from '../../test/seedCollection';
 import { ServicesContext } from '../services/useServices';
@@ -68,6 +69,15 @@ test('renders each missing snapshot at 800 px', async () => {
   const { width, height, getPixel } = await readSnapshot('Daisy');
   expect([width, height, getPixel(0, 0)]).toEqual([600, 800, [255, 0, 0, 255]]);
   expect(getPixel(300, 400)[1]).toBeGreaterThan(180);
+});
+
+test('a snapshot, which the widget shows, has no logo', async () => {
+  const { waitForStaleTitles, readSnapshot } = await mountSnapshotRefresh();
+
+  await waitForStaleTitles([]);
+
+  const { data } = await readSnapshot('Empty');
+  expect(new Set(data)).toEqual(new Set([255, 0]));
 });
 
 test('renders a snapshot again after an edit', async () => {

@@ -1,9 +1,8 @@
 import { AbortError, range } from 'es-toolkit';
 
-import { buildPlacement } from '../../test/builders';
+import { buildPlacement, buildSolidBackground } from '../../test/builders';
 import { FakeFileStore } from '../../test/fakes/FakeFileStore';
 import {
-  buildSolidBackground,
   createDisc,
   createPaint,
   getBrightness,
@@ -230,7 +229,7 @@ describe('compared with the editor', () => {
     ).toBe(true);
   });
 
-  test('does not depend on the screen size or zoom of an open editor', async () => {
+  test('is the same after an editor has rendered at another size and zoom', async () => {
     const { files, request } = await setUpBoard([placement]);
     const exportWithEditor = async (boardWidthPx: number, zoom: number) => {
       const viewport = { zoom, visibleRect: { x: 0, y: 0, width: 1, height: 1 } };
@@ -240,4 +239,12 @@ describe('compared with the editor', () => {
 
     expect(await exportWithEditor(120, 1)).toEqual(await exportWithEditor(1290, 5));
   });
+});
+
+test('the PNG declares no colour space other than sRGB', async () => {
+  const { files, request } = await setUpBoard([]);
+
+  const { pngBytes } = await renderBoardImage(files, request);
+
+  expect(Buffer.from(pngBytes).toString('latin1')).not.toMatch(/iCCP|gAMA|cHRM|cICP/);
 });

@@ -1,9 +1,8 @@
 import { delay, range, uniq } from 'es-toolkit';
 
-import { buildPlacement } from '../../test/builders';
+import { buildPlacement, buildSolidBackground } from '../../test/builders';
 import { FakeFileStore } from '../../test/fakes/FakeFileStore';
 import {
-  buildSolidBackground,
   createDisc,
   loadScene,
   readPixels,

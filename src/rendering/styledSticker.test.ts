@@ -113,7 +113,7 @@ describe('hit mask', () => {
     ['a hole', 200, 0, false],
     ['a point beside the outline', 259, 0, false],
     ['a point within the tolerance', 259, 8, true],
-  ])('at %s', async (_, x, tolerance, expected) => {
+  ])('a hit test at %s (x = %d, tolerance %d) is %s', async (_, x, tolerance, expected) => {
     const { styledSticker } = await renderArtwork(drawRing, WHITE_OUTLINE);
 
     expect(isStickerOpaqueAt(styledSticker.hitMask, frame, { x, y: 200 }, tolerance)).toBe(

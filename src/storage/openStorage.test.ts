@@ -97,7 +97,7 @@ describe('a launch', () => {
   });
 
   test.each([0, 1, 2, 3, 4])(
-    'succeeds after the first was terminated at write %i',
+    'succeeds after the first launch was terminated at write %i',
     async (index) => {
       const newServices = createFakeServices();
       const fault = await injectWriteFault(newServices, 'termination', index);

@@ -66,6 +66,16 @@ test("Android's back button closes the sheet", async () => {
   await waitFor(() => expect(screen.queryByLabelText('Board title')).toBeNull());
 });
 
+test("a board's card shows its snapshot", async () => {
+  await renderApp(ONE_BOARD);
+  const card = await screen.findByRole('button', { name: 'Trip' });
+
+  const findSnapshots = () =>
+    card.queryAll(({ props }) => JSON.stringify(props.source ?? '').includes('/snapshots/'));
+
+  await waitFor(() => expect(findSnapshots()).toHaveLength(1));
+});
+
 test('a renamed board shows its new title', async () => {
   await renderApp(ONE_BOARD);
   await chooseMenuItem('Trip', 'Rename');

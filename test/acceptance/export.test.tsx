@@ -1,17 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PNG } from 'pngjs';
 
+import { buildSolidBackground } from '../builders';
 import { openBoard } from '../editorHelpers';
 import { pressButton, renderApp } from '../renderApp';
 
 async function openEditor() {
   const { services } = await renderApp({
-    boards: [
-      {
-        title: 'Trip / 京都',
-        background: { kind: 'solid', color: '#000000', patternId: null, photoPath: null },
-      },
-    ],
+    boards: [{ title: 'Trip / 京都', background: buildSolidBackground('#000000') }],
   });
   await openBoard('Trip / 京都');
   return services;
@@ -34,6 +30,14 @@ test('acceptance check 8: a free export has the logo, and after buying Pro a new
 
   await waitFor(() => expect(photoLibrary.savedPhotos).toHaveLength(2));
   expect(photoLibrary.savedPhotos.map(hasBrightPixels)).toEqual([true, false]);
+});
+
+test('the preview shows the rendered picture', async () => {
+  await openEditor();
+
+  await pressButton('Export');
+
+  expect(await screen.findByLabelText(/^Picture of/)).toBeOnTheScreen();
 });
 
 test('the shared file is a PNG named after the board', async () => {

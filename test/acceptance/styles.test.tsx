@@ -64,6 +64,14 @@ test('a drag of the thickness slider is one undo step', async () => {
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });
 
+test('the thickness slider reaches 12 pt', async () => {
+  await openEditor({ isPro: true });
+
+  await openStyleSheet();
+
+  expect(await screen.findByLabelText('Custom thickness')).toHaveProp('maximumValue', 12);
+});
+
 test.each([
   ['radio', 'Red, Pro'],
   ['button', 'Custom thickness, Pro'],
@@ -91,6 +99,35 @@ test('a Pro outline survives a lapse when the filter changes', async () => {
       outlineWidth: 11,
     }),
   );
+});
+
+function listFreeOptions(): string[] {
+  const labels = screen.getAllByRole('radio').map(({ props }) => String(props.accessibilityLabel));
+  return labels.filter((label) => !label.endsWith(', Pro'));
+}
+
+test('every filter, three outline colours and two thicknesses are free', async () => {
+  await openEditor();
+
+  await openStyleSheet();
+
+  await screen.findByRole('radio', { name: 'Neon' });
+  expect(listFreeOptions()).toEqual([
+    ...['None', 'Sparkle', 'Retro', 'Pastel', 'Neon', 'Puffy', 'Wappen'],
+    ...['No outline', 'White', 'Black', 'Pink', 'Thin', 'Thick'],
+  ]);
+});
+
+test('four patterns and every tint are free', async () => {
+  await openEditor();
+
+  await pressButton('Background');
+
+  await screen.findByRole('radio', { name: 'Dots' });
+  expect(listFreeOptions()).toEqual([
+    ...['Colour', 'Pattern', 'Dots', 'Stripes', 'Gradient', 'Grid paper'],
+    ...['Cream', 'Pink', 'Butter', 'Mint', 'Sky', 'Navy'],
+  ]);
 });
 
 test('after a purchase the background sheet is still open and the pattern is unlocked', async () => {

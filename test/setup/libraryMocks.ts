@@ -18,6 +18,9 @@ jest
     onMeasured(0, 0, 100, 100, 0, 0),
   );
 
+// On the phone, gesture-handler's native module installs this function.
+Object.assign(globalThis, { _setGestureStateSync: () => undefined });
+
 // Cutouts and renders run on the CPU here, and take seconds on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
 configureGlobal({ seed: 1 });

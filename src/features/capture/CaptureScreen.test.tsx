@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { setAppState } from '../../../test/appState';
 import {
   buildDiscPhoto,
   createMaskingServices,
@@ -12,16 +12,6 @@ import {
 import { pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import type { FakeServices } from '../../../test/createFakeServices';
 import { listStickers } from '../../storage/stickerRepository';
-
-const appStateListeners = new Set<(appState: AppStateStatus) => void>();
-jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-  appStateListeners.add(listener);
-  return { remove: () => void appStateListeners.delete(listener) };
-});
-
-function setAppState(appState: AppStateStatus) {
-  return act(async () => appStateListeners.forEach((listener) => listener(appState)));
-}
 
 let services: FakeServices;
 beforeEach(() => {

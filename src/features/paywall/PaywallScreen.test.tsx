@@ -141,3 +141,16 @@ describe('unavailable store', () => {
     expect(await screen.findByText(UNAVAILABLE, {}, { timeout: 100 })).toBeOnTheScreen();
   });
 });
+
+test('lists the four benefits', async () => {
+  await openPaywall();
+
+  for (const benefit of [
+    'Unlimited stickers and boards',
+    'Every outline and pattern',
+    'Your photos as backgrounds',
+    'No logo, no ads',
+  ]) {
+    expect(await screen.findByText(benefit)).toBeOnTheScreen();
+  }
+});

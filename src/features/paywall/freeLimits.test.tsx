@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
+import { buildSolidBackground } from '../../../test/builders';
 import {
   openBoard,
   performAccessibilityAction,
@@ -14,7 +15,6 @@ import {
   relaunchApp,
   renderApp,
 } from '../../../test/renderApp';
-import { buildSolidBackground } from '../../../test/renderingHelpers';
 import { listBoards } from '../../storage/boardRepository';
 
 function buildBoards(count: number) {

@@ -55,7 +55,7 @@ describe('product', () => {
     await expect(billing.fetchProduct()).rejects.toThrow('no subscription "pro"');
   });
 
-  test('Google Play shows and sells the base plan, not a trial', async () => {
+  function offerTrialAndBasePlan() {
     const subscriptionOffers = [
       { displayPrice: 'Free', pricingPhasesAndroid: { pricingPhaseList: [{}, {}] } },
       {
@@ -65,11 +65,20 @@ describe('product', () => {
       },
     ];
     store.fetchProducts.mockResolvedValue([{ displayPrice: 'Free', subscriptionOffers }]);
+  }
+
+  test("Google Play shows the base plan's price, not a trial's", async () => {
+    offerTrialAndBasePlan();
+
+    expect(await billing.fetchProduct()).toEqual({ displayPrice: '$2.99' });
+  });
+
+  test('Google Play sells the base plan, not a trial', async () => {
+    offerTrialAndBasePlan();
     emitOnRequest('purchase', store.buildPlayPurchase());
 
     await billing.purchaseSubscription();
 
-    expect(await billing.fetchProduct()).toEqual({ displayPrice: '$2.99' });
     expect(store.requestPurchase).toHaveBeenCalledWith({
       type: 'subs',
       request: {

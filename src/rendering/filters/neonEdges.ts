@@ -28,7 +28,7 @@ half4 main(float2 position) {
 }
 `);
 
-/** Draws a line of constant width along each crest of the gradient, in the colour of its tubeColor. */
+/** Draws a line of constant width along each crest of the gradient, in the hue of the nearby artwork. */
 const drawCrests = defineShader(`
 uniform shader artwork;
 uniform shader gradient;

@@ -1,18 +1,19 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { buildBoard, buildPlacement, buildSticker } from '../../../../test/builders';
+import {
+  buildBoard,
+  buildPlacement,
+  buildSolidBackground,
+  buildSticker,
+} from '../../../../test/builders';
 import { transformArbitrary } from '../../../../test/placementArbitraries';
-import { DEFAULT_BACKGROUND, type Background } from '../../../domain/background';
+import { DEFAULT_BACKGROUND } from '../../../domain/background';
 import type { Placement } from '../../../domain/placement';
 import { FILTERS, PLAIN_STYLE } from '../../../domain/stickerStyle';
 import { createEditorStore, selectContent, type EditorStore } from './editorStore';
 
 const STICKERS = { sticker: buildSticker(), other: buildSticker({ id: 'other' }) };
-
-function buildSolid(color: string): Background {
-  return { kind: 'solid', color, patternId: null, photoPath: null };
-}
 
 function createEditor(placements: Placement[] = [buildPlacement({ id: 'a' })]) {
   const store = createEditorStore({ ...buildBoard(), placements }, STICKERS);
@@ -39,7 +40,7 @@ const editArbitrary = fc.oneof(
     .map<Edit>((filter) => (editor, id) => editor.stylePlacement(id, { ...PLAIN_STYLE, filter })),
   fc
     .constantFrom('#000000', '#FFFFFF')
-    .map<Edit>((color) => (editor) => editor.setBackground(buildSolid(color))),
+    .map<Edit>((color) => (editor) => editor.setBackground(buildSolidBackground(color))),
 );
 
 test('up to 50 edits, undone, restore the board, and redone, restore the result', () => {
@@ -70,7 +71,7 @@ test('up to 50 edits, undone, restore the board, and redone, restore the result'
 test('add, recolour, add, undo twice leaves one sticker and the original colour', () => {
   const { editor, getContent } = createEditor([]);
   editor.addSticker('sticker', 'a');
-  editor.setBackground(buildSolid('#000000'));
+  editor.setBackground(buildSolidBackground('#000000'));
   editor.addSticker('sticker', 'b');
 
   editor.undo();

@@ -3,12 +3,15 @@ import { withSequence, withSpring, withTiming } from 'react-native-reanimated';
 import { Skia } from 'react-native-skia';
 import { isWorkletFunction, scheduleOnRN } from 'react-native-worklets';
 
-import { drawBoard } from '../../rendering/drawBoard';
-import { playHaptic } from '../../ui/haptics';
-import * as drawOverlays from './canvas/drawOverlays';
-import * as sceneItems from './canvas/sceneItems';
-import * as boardGesture from './gesture/boardGesture';
-import * as gestureEffects from './gesture/gestureEffects';
+import { drawBrushStroke } from '../src/cutout/drawSubject';
+import * as brushGesture from '../src/features/capture/brush/brushGesture';
+import { dragBox } from '../src/features/capture/region/regionBox';
+import { drawBoard } from '../src/rendering/drawBoard';
+import { playHaptic } from '../src/ui/haptics';
+import * as drawOverlays from '../src/features/editor/canvas/drawOverlays';
+import * as sceneItems from '../src/features/editor/canvas/sceneItems';
+import * as boardGesture from '../src/features/editor/gesture/boardGesture';
+import * as gestureEffects from '../src/features/editor/gesture/gestureEffects';
 
 /** Library functions that differ on the phone, and a function that is only scheduled. */
 const EXEMPT_VALUES: unknown[] = [
@@ -34,9 +37,18 @@ function findInvalidCaptures(value: unknown, path: string): string[] {
   return captures.flatMap((capture) => findInvalidCaptures(capture, functionPath));
 }
 
-test.each(
-  Object.entries({ ...boardGesture, ...gestureEffects, ...sceneItems, ...drawOverlays, drawBoard }),
-)('%s captures only worklets and data', (name, value) => {
+test.each([
+  ...Object.entries(brushGesture),
+  ...Object.entries({
+    ...boardGesture,
+    ...gestureEffects,
+    ...sceneItems,
+    ...drawOverlays,
+    drawBoard,
+    dragBox,
+    drawBrushStroke,
+  }),
+])('%s captures only worklets and data', (name, value) => {
   expect(findInvalidCaptures(value, name)).toEqual([]);
 });
 

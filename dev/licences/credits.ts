@@ -2,8 +2,28 @@ import { createStandardText, readNoticeFiles, type Notice } from './licenceText'
 
 const APACHE_LICENCE_DIRECTORY = 'node_modules/@iabtcf/core';
 
-function createMitNotice(name: string, copyrightHolder: string): Notice {
-  return { name, licence: 'MIT', text: createStandardText('MIT', copyrightHolder) };
+/** Native libraries as name, licence and the copyright line of their licence file. */
+const NATIVE_LIBRARIES = [
+  ['Brotli', 'MIT', 'the Brotli Authors'],
+  ['CSSColorParser', 'MIT', '2012 Dean McNamee; 2014-2017 Mapbox, Konstantin Käfer'],
+  ['dav1d', 'BSD-2-Clause', 'VideoLAN and dav1d authors'],
+  ['{fmt}', 'MIT', '2012 - present, Victor Zverovich and {fmt} contributors'],
+  ['Glide', 'BSD-2-Clause', '2014 Google, Inc.'],
+  ['glog', 'BSD-3-Clause', 'Google Inc.'],
+  ['Hermes', 'MIT', 'Meta Platforms, Inc. and affiliates.'],
+  ['libavif', 'BSD-2-Clause', '2019 Joe Drago'],
+  ['ONNX Runtime', 'MIT', 'Microsoft Corporation'],
+  ['QBImagePicker', 'MIT', '2015 Katsuma Tanaka'],
+  ['SDWebImage', 'MIT', 'Olivier Poitrey'],
+  ['SDWebImageSVGCoder', 'MIT', '2018 lizhuoli1126@126.com'],
+  ['TOCropViewController', 'MIT', 'Tim Oliver'],
+  ['UIImage+Resize', 'MIT', '2010 Olivier Halligon'],
+  ['ZipArchive', 'MIT', 'ZipArchive, https://github.com/ZipArchive'],
+  ['Zstandard', 'BSD-3-Clause', 'Meta Platforms, Inc. and affiliates.'],
+];
+
+function createNotice(name: string, licence: string, copyrightHolder: string): Notice {
+  return { name, licence, text: createStandardText(licence, copyrightHolder) };
 }
 
 /** Returns the notices of artwork, fonts and native code, which package-lock.json does not list. */
@@ -22,7 +42,7 @@ export function listCredits(): Notice[] {
       licence: 'OFL-1.1',
       text: 'The illustrations are lettered in Anton, Bricolage Grotesque, Caveat, DM Mono, Fraunces, Lilita One and Pacifico, each under the SIL Open Font License 1.1.',
     },
-    createMitNotice('Fluent Emoji', 'Microsoft Corporation.'),
+    createNotice('Fluent Emoji', 'MIT', 'Microsoft Corporation.'),
     {
       name: 'Phosphor Icons',
       licence: 'MIT',
@@ -34,13 +54,9 @@ export function listCredits(): Notice[] {
       text: 'The cutout model was trained on synthetic scenes made from Iconify icon sets (Apache-2.0, MIT, CC0-1.0), Fontsource fonts (OFL-1.1, Apache-2.0), and images from furniture_sim, ambientCG and scikit-image (Apache-2.0, CC0-1.0, public domain).',
     },
     { name: 'Skia', licence: 'BSD-3-Clause', text: readNoticeFiles('node_modules/canvaskit-wasm') },
-    createMitNotice('ONNX Runtime', 'Microsoft Corporation'),
-    createMitNotice('Hermes', 'Meta Platforms, Inc. and affiliates.'),
-    createMitNotice('SDWebImage', 'Olivier Poitrey'),
-    createMitNotice('TOCropViewController', 'Tim Oliver'),
-    createMitNotice('ZipArchive', 'ZipArchive, https://github.com/ZipArchive'),
+    ...NATIVE_LIBRARIES.map(([name, licence, holder]) => createNotice(name, licence, holder)),
     {
-      name: 'AndroidSVG, AndroidX, Kotlin, OkHttp, uCrop and Zip4j',
+      name: 'AndroidSVG, AndroidX, Folly, Kotlin, OkHttp, uCrop and Zip4j',
       licence: 'Apache-2.0',
       text: readNoticeFiles(APACHE_LICENCE_DIRECTORY),
     },

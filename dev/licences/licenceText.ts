@@ -17,6 +17,8 @@ const NOTICE_FILE_PATTERN = /^(licen[cs]e|notice|copying)/i;
 const STANDARD_TEXT_DIRECTORIES: Partial<Record<string, string>> = {
   MIT: 'node_modules/react',
   ISC: 'node_modules/semver',
+  'BSD-2-Clause': 'node_modules/espree',
+  'BSD-3-Clause': 'node_modules/@sinonjs/commons',
 };
 
 /** Removes comment markers and hard line breaks, so that the text wraps on a phone. */
@@ -40,7 +42,8 @@ export function readNoticeFiles(packageDirectory: string): string {
 
 export function createStandardText(licence: string, copyrightHolder: string): string {
   const directory = STANDARD_TEXT_DIRECTORIES[licence];
-  if (directory === undefined) throw new RangeError(`licence must be MIT or ISC, got ${licence}`);
+  if (directory === undefined)
+    throw new RangeError(`No standard text is known for licence ${licence}`);
   const text = readNoticeFiles(directory);
-  return `Copyright (c) ${copyrightHolder}\n\n${text.slice(text.indexOf('Permission'))}`;
+  return `Copyright (c) ${copyrightHolder}\n\n${text.slice(text.search(/Permission|Redistribution/))}`;
 }

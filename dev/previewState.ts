@@ -11,6 +11,8 @@ export interface PreviewState {
   isStorageFull: boolean;
   isCameraDenied: boolean;
   isPhotosDenied: boolean;
+  /** Takes effect at the next launch. */
+  isTextLarge: boolean;
   cameraSample: 'desk-single' | 'desk-multiple' | 'desk-empty';
   isSubscribed: boolean;
   storeAnswer: PurchaseResult['status'] | 'unresponsive';
@@ -22,6 +24,7 @@ export const INITIAL_STATE: PreviewState = {
   isStorageFull: false,
   isCameraDenied: false,
   isPhotosDenied: false,
+  isTextLarge: false,
   cameraSample: 'desk-single',
   isSubscribed: false,
   storeAnswer: 'purchased',

@@ -6,6 +6,7 @@ import { TextInput } from 'react-native';
 import { App } from '../src/App';
 import { formatAppLink } from '../src/domain/appLink';
 import { seedCollection, type CollectionSeed } from '../test/seedCollection';
+import { enableLargeText } from './largeText';
 import { INITIAL_STATE, previewState, type PreviewState } from './previewState';
 import { SAMPLE_COLLECTION } from './sampleCollection';
 import { BrowserFileStore, fetchBytes } from './services/BrowserFileStore';
@@ -79,6 +80,7 @@ export async function startPreview(): Promise<void> {
   document.addEventListener('mousedown', keepInputFocused);
   await BrowserFileStore.startFileWorker();
   await runLaunchRequest();
+  if (previewState.getState().isTextLarge) enableLargeText();
   window.preview = preview;
   registerRootComponent(() => <App services={services} />);
 }

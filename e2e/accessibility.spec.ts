@@ -2,13 +2,12 @@ import { EXCHANGE_FIXTURE_PATH } from '../test/exchangeHelpers';
 import { auditControls } from './support/auditControls';
 import { EditorPage } from './support/EditorPage';
 import { expect, test } from './support/fixtures';
+import type { PreviewApp } from './support/PreviewApp';
 
-test.use({ viewport: { width: 320, height: 568 } });
+/** Opens every screen, and fails the test for each fault that `auditControls` finds. */
+async function auditEveryScreen(app: PreviewApp, isTextLarge: boolean): Promise<void> {
+  const { page } = app;
 
-test('every control on every screen has a role, a label and a 44 pt target', async ({
-  app,
-  page,
-}) => {
   /** `readyText` is text that shows that the screen has finished loading. */
   async function auditScreen(readyText: string): Promise<void> {
     await page.getByText(readyText, { exact: true }).filter({ visible: true }).first().waitFor();
@@ -26,7 +25,7 @@ test('every control on every screen has a role, a label and a 44 pt target', asy
       stickers: [{ name: 'Daisy', tags: ['Nature'] }],
       boards: [{ title: 'Trip', placements: [{ stickerIndex: 0 }] }],
     },
-    state: { cameraSample: 'desk-multiple' },
+    state: { cameraSample: 'desk-multiple', isTextLarge },
   });
   await auditScreen('Trip');
   await visitScreen('New', 'New board', 'Cancel');
@@ -70,4 +69,18 @@ test('every control on every screen has a role, a label and a 44 pt target', asy
   await visitScreen('Select area', 'Cut out');
   await app.pressButton('Save 5 stickers');
   await auditScreen('5 stickers saved');
+}
+
+test.describe('every control has a role, a label and a 44 pt target within the screen', () => {
+  test('at 320 × 568', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await auditEveryScreen(app, false);
+  });
+
+  test('at 430 × 932 with 200% text', async ({ app, page }) => {
+    await page.setViewportSize({ width: 430, height: 932 });
+
+    await auditEveryScreen(app, true);
+  });
 });

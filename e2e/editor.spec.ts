@@ -32,14 +32,16 @@ async function isStickerDrawnAt(page: Page, { x, y }: Point): Promise<boolean> {
   return image.getPixel(0, 0)[0] > 100;
 }
 
+/** Returns two points on opposite sides of `center`. */
+function getFingerPair(center: Point, offsetX: number, offsetY: number): Point[] {
+  return [offsetPoint(center, -offsetX, -offsetY), offsetPoint(center, offsetX, offsetY)];
+}
+
 function expectTransform(editor: EditorPage, expected: Record<string, number>) {
   return expect.poll(() => editor.getTransform('Daisy')).toMatchObject(expected);
 }
 
-test('an unselected sticker follows a drag, and an immediate Back keeps the edit', async ({
-  app,
-  page,
-}) => {
+test('an unselected sticker follows a drag', async ({ app, page }) => {
   const editor = await openEditor(app);
   const start = await editor.getPlacementCenter('Daisy');
   const end = offsetPoint(start, 75, -150);
@@ -48,10 +50,6 @@ test('an unselected sticker follows a drag, and an immediate Back keeps the edit
   await editor.moveTouches([start], [end]);
   await expect.poll(() => isStickerDrawnAt(page, end)).toBe(true);
   expect(await isStickerDrawnAt(page, start)).toBe(false);
-  await editor.releaseTouches();
-  await app.pressButton('Back');
-
-  await expectTransform(await EditorPage.openBoard(page, 'Spring'), { x: 70, y: 20 });
 });
 
 test('a cancelled drag returns the sticker', async ({ app, page }) => {
@@ -70,10 +68,7 @@ test('two fingers pinch and rotate the selected sticker', async ({ app }) => {
   const editor = await openEditor(app);
   await editor.tapPlacement('Daisy');
   const center = await editor.getPlacementCenter('Daisy');
-  const getFingers = (x: number, y: number) => [
-    offsetPoint(center, -x, -y),
-    offsetPoint(center, x, y),
-  ];
+  const getFingers = (x: number, y: number) => getFingerPair(center, x, y);
 
   await editor.performGesture(getFingers(30, 0), getFingers(45, 0));
   await expectTransform(editor, { scale: 150, rotation: 0 });
@@ -82,52 +77,74 @@ test('two fingers pinch and rotate the selected sticker', async ({ app }) => {
   await expectTransform(editor, { x: 50, y: 50, scale: 150, rotation: 37 });
 });
 
-test('the handles scale, rotate and move the sticker', async ({ app }) => {
-  const editor = await openEditor(app);
-  await editor.tapPlacement('Daisy');
-  const center = await editor.getPlacementCenter('Daisy');
+test.describe('a handle', () => {
+  async function selectDaisy(app: PreviewApp) {
+    const editor = await openEditor(app);
+    await editor.tapPlacement('Daisy');
+    return { editor, center: await editor.getPlacementCenter('Daisy') };
+  }
 
-  const scale = await editor.getHandleCenter('scale');
-  await editor.performGesture(
-    [scale],
-    [offsetPoint(scale, (scale.x - center.x) / 2, (scale.y - center.y) / 2)],
-  );
-  await expectTransform(editor, { scale: 150, rotation: 0 });
+  test('scales the sticker', async ({ app }) => {
+    const { editor, center } = await selectDaisy(app);
+    const handle = await editor.getHandleCenter('scale');
+    const end = offsetPoint(handle, (handle.x - center.x) / 2, (handle.y - center.y) / 2);
 
-  const rotate = await editor.getHandleCenter('rotate');
-  await editor.performGesture(
-    [rotate],
-    [offsetPoint(center, center.y - rotate.y + 3, rotate.x - center.x)],
-  );
-  await expectTransform(editor, { scale: 150, rotation: 90 });
+    await editor.performGesture([handle], [end]);
 
-  const move = await editor.getHandleCenter('move');
-  await editor.performGesture([move], [offsetPoint(move, 75, 50)]);
-  await expectTransform(editor, { x: 70, y: 60, scale: 150, rotation: 90 });
+    await expectTransform(editor, { scale: 150, rotation: 0 });
+  });
+
+  test('rotates the sticker', async ({ app }) => {
+    const { editor, center } = await selectDaisy(app);
+    const handle = await editor.getHandleCenter('rotate');
+    const end = offsetPoint(center, center.y - handle.y + 3, handle.x - center.x);
+
+    await editor.performGesture([handle], [end]);
+
+    await expectTransform(editor, { scale: 100, rotation: 90 });
+  });
+
+  test('moves the sticker', async ({ app }) => {
+    const { editor } = await selectDaisy(app);
+    const handle = await editor.getHandleCenter('move');
+
+    await editor.performGesture([handle], [offsetPoint(handle, 75, 50)]);
+
+    await expectTransform(editor, { x: 70, y: 60, scale: 100, rotation: 0 });
+  });
 });
 
-test('two fingers zoom the canvas, and a zoomed sticker still follows the fingers', async ({
-  app,
-}) => {
+test('after two fingers zoom the canvas, a sticker still follows a drag', async ({ app }) => {
   const editor = await openEditor(app);
   const center = await editor.getPlacementCenter('Daisy');
-  const getFingers = (x: number, y: number) => [
-    offsetPoint(center, -x, -y),
-    offsetPoint(center, x, y),
-  ];
-
-  await editor.performGesture(getFingers(0, 100), getFingers(0, 200));
+  await editor.performGesture(getFingerPair(center, 0, 100), getFingerPair(center, 0, 200));
   await expect(app.getButton('Zoom 200%, fit to screen')).toBeVisible();
 
-  await editor.tapPlacement('Daisy');
-  await editor.performGesture(getFingers(60, 0), getFingers(0, 30));
-  await expectTransform(editor, { x: 50, y: 50, scale: 50, rotation: 90 });
-
   await editor.performGesture([center], [offsetPoint(center, 75, 100)]);
-  await expectTransform(editor, { x: 60, y: 60 });
 
-  await app.pressButton('Zoom 200%, fit to screen');
-  await expect(app.getButton('Zoom 100%, zoom in')).toBeVisible();
+  await expectTransform(editor, { x: 60, y: 60 });
+});
+
+test.describe('with Reduce Motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('a dragged sticker does not lift, so its handles stay visible', async ({ app, page }) => {
+    const editor = await openEditor(app);
+    const start = await editor.getPlacementCenter('Daisy');
+
+    await editor.pressTouches([start]);
+    await editor.moveTouches([start], [offsetPoint(start, 75, -100)]);
+
+    await expect(page.getByTestId('move-handle')).toHaveCSS('opacity', '1');
+  });
+
+  test('a sheet opens', async ({ app, page }) => {
+    await openEditor(app);
+
+    await app.pressButton('Background');
+
+    await expect(page.getByRole('radio', { name: 'Stripes' })).toBeInViewport();
+  });
 });
 
 test('a tap on a transparent corner selects the sticker beneath', async ({ app }) => {

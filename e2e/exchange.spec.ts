@@ -1,7 +1,10 @@
 import { expect, test } from './support/fixtures';
-import { PreviewApp } from './support/PreviewApp';
 
-test('two stickers travel from one app instance to another', async ({ app, page, browser }) => {
+test('two stickers travel from one app instance to another', async ({
+  app,
+  page,
+  secondApp: receiver,
+}) => {
   await app.launchApp({
     seed: {
       imageEdgePx: 300,
@@ -14,16 +17,13 @@ test('two stickers travel from one app instance to another', async ({ app, page,
   const { name, bytes } = await app.downloadFile('Send 2');
   expect(name).toMatch(/\.stickerpack$/);
 
-  const receiverPage = await browser.newPage();
-  const receiver = new PreviewApp(receiverPage);
   await receiver.launchApp();
   await receiver.openTab('Exchange');
   await receiver.pickFiles('Open', { name, mimeType: 'application/octet-stream', buffer: bytes });
-  await expect(receiverPage.getByTestId('import-card')).toHaveCount(2);
+  await expect(receiver.page.getByTestId('import-card')).toHaveCount(2);
   await receiver.pressButton('Add 2 to my library');
 
   await expect(receiver.getButton('Daisy')).toBeVisible();
   await receiver.pressButton('Fox');
-  await expect(receiverPage.getByRole('textbox', { name: 'Shop' })).toHaveValue('京都駅');
-  await receiverPage.close();
+  await expect(receiver.page.getByRole('textbox', { name: 'Shop' })).toHaveValue('京都駅');
 });

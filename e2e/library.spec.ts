@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import type { PreviewApp } from './support/PreviewApp';
 
 /** Returns the labels of the grid's cells in reading order, which recycling hides from the DOM. */
 function listCellLabels(page: Page): Promise<(string | null)[]> {
@@ -60,7 +61,8 @@ test('recycled cells show the image and selection of their own sticker', async (
   await expect(page.getByRole('heading', { name: '1 selected' })).toBeVisible();
 });
 
-test('the grid mounts at most 60 cells, and only thumbnails', async ({ app, page }) => {
+async function scrollLargeLibrary(app: PreviewApp): Promise<void> {
+  const { page } = app;
   await app.launchApp({ seed: { stickers: 120, isPro: true } });
   await app.openTab('Library');
   await app.getButton('Sticker 120').hover();
@@ -68,7 +70,17 @@ test('the grid mounts at most 60 cells, and only thumbnails', async ({ app, page
   await page.mouse.wheel(0, 2000);
 
   await expect(app.getButton('Sticker 60')).toBeInViewport();
+}
+
+test('the grid mounts at most 60 cells', async ({ app, page }) => {
+  await scrollLargeLibrary(app);
+
   expect(await page.getByTestId('sticker-cell').count()).toBeLessThanOrEqual(60);
+});
+
+test('the grid loads only thumbnails', async ({ app, page }) => {
+  await scrollLargeLibrary(app);
+
   await expect(page.getByTestId('sticker-cell').locator('img:not([src*=thumbnails])')).toHaveCount(
     0,
   );

@@ -1,4 +1,4 @@
-// Connects the form beside the phone frame to `window.preview`, which dev/index.tsx defines.
+// Connects the form beside the phone frame to `window.preview`, which dev/startPreview.tsx defines.
 const form = document.getElementById('controls');
 const getPreview = () => document.getElementById('phone').contentWindow.preview;
 const getValueProperty = (input) => (input.type === 'checkbox' ? 'checked' : 'value');

@@ -20,6 +20,7 @@
       <label>Storage full <input type="checkbox" name="isStorageFull" /></label>
       <label>Camera denied <input type="checkbox" name="isCameraDenied" /></label>
       <label>Photos denied <input type="checkbox" name="isPhotosDenied" /></label>
+      <label>200% text, after a reload <input type="checkbox" name="isTextLarge" /></label>
       <label>
         Photo without a webcam
         <select name="cameraSample">

@@ -6,6 +6,10 @@ captureScreens('boards, empty', {}, async ({ app, t, capture }) => {
   await capture('boards-empty');
   await app.pressButton(t('boards.empty.action'));
   await capture('board-create');
+  await app.pressButton(t('boards.createBoard'));
+  await capture('editor-empty');
+  await app.pressButton(t('editor.addSticker'));
+  await capture('editor-add-empty');
 });
 
 captureScreens('boards', { seed: SAMPLE_COLLECTION }, async ({ app, page, t, capture }) => {

@@ -15,7 +15,7 @@ captureScreens('one sticker', {}, async ({ app, page, t, capture }) => {
   await app.pressButton(t('capture.selectArea.title'));
   await capture('select-area');
   await app.pressButton(t('common.back'));
-  await app.pressButton(t('common.retry'));
+  await app.pressButton(t('capture.retake'));
   await capture('cutout-discard');
 });
 
@@ -72,7 +72,7 @@ captureScreens(
     await page.getByText(t('capture.selectArea.noSubject')).waitFor();
     await capture('select-area-failed');
     await app.pressButton(t('common.back'));
-    await app.pressButton(t('common.retry'));
+    await app.pressButton(t('capture.retake'));
 
     await page.evaluate(() => {
       window.preview.services.platformSegmenter.segmentSubjects = () =>

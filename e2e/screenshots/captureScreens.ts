@@ -8,7 +8,16 @@ import type { PreviewApp } from '../support/PreviewApp';
 
 const ANIMATION_DURATION_MS = 600;
 
-const VIEWPORTS = { large: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
+const LARGE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
+const VARIANTS = [
+  { name: 'en-large', language: 'en', viewport: LARGE_VIEWPORT, isTextLarge: false },
+  { name: 'en-small', language: 'en', viewport: SMALL_VIEWPORT, isTextLarge: false },
+  { name: 'ja-large', language: 'ja', viewport: LARGE_VIEWPORT, isTextLarge: false },
+  { name: 'ja-small', language: 'ja', viewport: SMALL_VIEWPORT, isTextLarge: false },
+  { name: 'en-text200', language: 'en', viewport: LARGE_VIEWPORT, isTextLarge: true },
+] as const;
 
 interface ScreenScript {
   app: PreviewApp;
@@ -20,30 +29,24 @@ interface ScreenScript {
 }
 
 /**
- * Runs `script` once per language and screen size. Each `capture` writes
- * `screenshots/<language>-<size>-<scheme>/<screenName>.png`.
+ * Runs `script` once per variant. Each `capture` writes
+ * `screenshots/<variant>-<scheme>/<screenName>.png`.
  */
 export function captureScreens(
   title: string,
   request: LaunchRequest,
   script: (context: ScreenScript) => Promise<void>,
 ): void {
-  for (const language of ['en', 'ja'] as const) {
-    for (const [size, viewport] of Object.entries(VIEWPORTS)) {
-      test.describe(`${language}-${size}`, () => {
-        test.use({ locale: language, viewport, deviceScaleFactor: 2 });
-        test(title, async ({ app, page }) => {
-          await app.launchApp(request);
-          const { t } = createI18n(language);
-          await script({
-            app,
-            page,
-            t,
-            capture: (name) => saveScreenshots(page, `${language}-${size}`, name),
-          });
-        });
+  for (const { name, language, viewport, isTextLarge } of VARIANTS) {
+    test.describe(name, () => {
+      test.use({ locale: language, viewport, deviceScaleFactor: 1.5 });
+      test(title, async ({ app, page }) => {
+        await app.launchApp({ ...request, state: { ...request.state, isTextLarge } });
+        const { t } = createI18n(language);
+        const capture = (screenName: string) => saveScreenshots(page, name, screenName);
+        await script({ app, page, t, capture });
       });
-    }
+    });
   }
 }
 

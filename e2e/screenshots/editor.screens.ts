@@ -2,10 +2,7 @@ import { SAMPLE_COLLECTION } from '../../dev/sampleCollection';
 import { EditorPage, offsetPoint } from '../support/EditorPage';
 import { captureScreens } from './captureScreens';
 
-const seed = {
-  ...SAMPLE_COLLECTION,
-  boards: [...(SAMPLE_COLLECTION.boards ?? []), { title: 'New board' }],
-};
+const seed = { ...SAMPLE_COLLECTION, boards: SAMPLE_COLLECTION.boards?.slice(-1) };
 
 captureScreens('editor', { seed }, async ({ app, page, t, capture }) => {
   const editor = await EditorPage.openBoard(page, 'Japan, spring');
@@ -48,8 +45,4 @@ captureScreens('editor', { seed }, async ({ app, page, t, capture }) => {
   await app.pressButton(t('editor.zoomIn', { percent: 100 }));
   await editor.waitForImages();
   await capture('editor-zoomed');
-
-  await app.pressButton(t('common.back'));
-  await EditorPage.openBoard(page, 'New board');
-  await capture('editor-empty');
 });

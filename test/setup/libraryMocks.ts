@@ -24,3 +24,8 @@ Object.assign(globalThis, { _setGestureStateSync: () => undefined });
 // Cutouts and renders run on the CPU here, and take seconds on a busy machine.
 configure({ asyncUtilTimeout: 30_000 });
 configureGlobal({ seed: 1 });
+
+// The rendered app saves and renders in the background, outside any `act` call, as on a phone.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

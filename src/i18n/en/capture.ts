@@ -41,10 +41,8 @@ export const capture = {
   save_other: 'Save {{count}} stickers',
   saveFailed: 'That couldn’t be saved. Try again.',
   nothingToSave: 'Everything is erased. Restore some of the sticker first.',
-  limitNotice_one:
-    '{{count}} sticker saved. Your free library is full, so the rest aren’t saved yet.',
-  limitNotice_other:
-    '{{count}} stickers saved. Your free library is full, so the rest aren’t saved yet.',
+  limitNotice_one: '{{count}} sticker saved. The rest need Pro.',
+  limitNotice_other: '{{count}} stickers saved. The rest need Pro.',
   brush: {
     canvas: 'Cutout. Drag to brush, pinch to zoom.',
     erase: 'Erase',

@@ -5,31 +5,41 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import cameraIllustration from '../../../../assets/illustrations/camera-denied.png';
+import peeledIllustration from '../../../../assets/illustrations/daisy-peeled.png';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { spacing } from '../../../ui/theme';
 
-const RECOVERY_ACTIONS = {
-  cameraDenied: { labelKey: 'common.openSettings', icon: GearSixIcon },
-  cameraFailed: { labelKey: 'common.tryAgain', icon: ArrowCounterClockwiseIcon },
+const APPEARANCES = {
+  cameraDenied: {
+    labelKey: 'common.openSettings',
+    icon: GearSixIcon,
+    illustration: cameraIllustration,
+    illustrationSize: 290,
+  },
+  cameraFailed: {
+    labelKey: 'common.tryAgain',
+    icon: ArrowCounterClockwiseIcon,
+    illustration: peeledIllustration,
+    illustrationSize: 200,
+  },
 } as const;
 
 interface CameraUnavailableProps {
-  reason: keyof typeof RECOVERY_ACTIONS;
+  reason: keyof typeof APPEARANCES;
   onRecover: () => void;
   onPickPhotos: () => void;
 }
 
 export function CameraUnavailable({ reason, onRecover, onPickPhotos }: CameraUnavailableProps) {
   const { t } = useTranslation();
-  const { labelKey, icon } = RECOVERY_ACTIONS[reason];
+  const { labelKey, icon, ...illustrationProps } = APPEARANCES[reason];
   return (
     <>
       <ScreenHeader title={t('capture.title')} leaveAction="close" />
       <EmptyState
-        illustration={cameraIllustration}
-        illustrationSize={290}
+        {...illustrationProps}
         title={t(`capture.${reason}.title`)}
         message={t(`capture.${reason}.message`)}
       />

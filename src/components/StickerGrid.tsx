@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import type { Sticker } from '../domain/sticker';
+import { FlashListCell } from '../ui/FlashListCell';
 import { spacing } from '../ui/theme';
 import { StickerCell } from './StickerCell';
 
@@ -94,6 +95,7 @@ export function StickerGrid({ ref, ...props }: StickerGridProps) {
       // After a fast scroll, an unbounded pool keeps dozens of cells mounted off screen.
       maxItemsInRecyclePool={COLUMN_COUNT * 2}
       renderItem={renderItem}
+      CellRendererComponent={FlashListCell}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       ListHeaderComponent={props.header}

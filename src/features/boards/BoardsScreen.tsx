@@ -12,6 +12,7 @@ import type { RootNavigation } from '../../navigation/routes';
 import { useBoards } from '../../queries/useBoards';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { FlashListCell } from '../../ui/FlashListCell';
 import { LoadingState } from '../../ui/LoadingState';
 import { Screen } from '../../ui/Screen';
 import { TabHeader } from '../../ui/TabHeader';
@@ -63,6 +64,7 @@ export function BoardsScreen() {
           masonry
           numColumns={2}
           data={boards}
+          CellRendererComponent={FlashListCell}
           keyExtractor={({ id }) => id}
           getItemType={({ aspect }) => aspect}
           // An edited board moves to the top; anchoring the scroll position would hide it.

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
   },
   message: { maxWidth: 300 },
-  actions: { marginTop: spacing.md, gap: spacing.sm },
+  actions: { minWidth: 220, marginTop: spacing.md, gap: spacing.sm },
 });

@@ -16,6 +16,9 @@ export function Text({ variant = 'body', color = 'text', isCentered, style, ...p
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(variant)}
+      // Both avoid a last line of one word, or of one Japanese character.
+      lineBreakStrategyIOS="push-out"
+      textBreakStrategy={isCentered ? 'balanced' : 'highQuality'}
       style={[textStyle, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
       {...props}
     />

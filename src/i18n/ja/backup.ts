@@ -13,7 +13,7 @@ export const backup: typeof english = {
     message: 'ステッカーとボードを1つのファイルに。機種変更にも使えます。',
     emptyTitle: 'コレクションを移す',
     emptyMessage: '前の端末でバックアップし、そのファイルをこの端末で復元してください。',
-    lastBackup: '前回のバックアップ',
+    lastBackup: '前回の作成',
     never: 'まだありません',
     restoreTitle: '復元しても何も消えません',
     restoreNote: '足りないものを追加し、編集は新しい方を残します。',

@@ -12,8 +12,7 @@ export const capture: typeof english = {
   pickerFailed: '写真を開けませんでした。別の写真をお試しください。',
   cameraDenied: {
     title: 'カメラへのアクセスが\nオフです',
-    message:
-      'ステッカーを撮影するには、設定でカメラを許可してください。写真は端末内で切り抜かれ、送信されません。',
+    message: '設定でカメラを許可してください。写真は端末内で切り抜かれ、送信されません。',
   },
   cameraFailed: {
     title: 'カメラを起動できません',
@@ -26,7 +25,7 @@ export const capture: typeof english = {
   },
   photoCount: '写真 {{number}}/{{total}}',
   skip: 'スキップ',
-  retake: '写真を変更',
+  retake: '別の写真',
   lifting: '切り抜いています…',
   lifted_one: '切り抜きました！',
   lifted_other: '{{count}}枚切り抜きました！',
@@ -70,7 +69,7 @@ export const capture: typeof english = {
     failed: '切り抜けませんでした。もう一度試すか、手動で切り取ってください。',
   },
   crop: {
-    title: '手動で切り取る',
+    title: '手動で切る',
     hint: '角をドラッグして囲んでください。\nふちは次にブラシで整えられます。',
     confirm: 'この範囲にする',
     rectangle: '四角',

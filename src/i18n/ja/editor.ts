@@ -19,7 +19,7 @@ export const editor: typeof english = {
   zoomToFit: 'ズーム{{percent}}%、全体を表示する',
   emptyBoard: {
     title: 'まっさらなページ',
-    message: 'ステッカーを追加して、指で動かしたり回したりしてみましょう。',
+    message: 'ステッカーを追加して、\n動かしたり回したり。',
   },
   missingBoard: {
     title: 'ボードが見つかりません',

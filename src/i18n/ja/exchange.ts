@@ -4,7 +4,7 @@ export const exchange: typeof english = {
   beta: 'ベータ',
   open: '開く',
   headline: '友だちと交換しよう',
-  sendsDetails: '名前・お店・メモと一緒にコピーを送ります。',
+  sendsDetails: '名前・お店・メモも一緒に送ります。',
   sendsNameOnly: '名前だけを付けてコピーを送ります。',
   includeDetails: 'お店とメモも送る',
   send: '送る',
@@ -42,7 +42,7 @@ export const exchange: typeof english = {
     },
     tooLarge: {
       title: 'ファイルが大きすぎます',
-      message: '交換ファイルは25 MBまでです。枚数を減らして送ってもらってください。',
+      message: '上限は25 MBです。枚数を減らして送ってもらってください。',
     },
     storageFull: {
       title: '空き容量が足りません',

@@ -106,5 +106,5 @@ export function UnusablePhotoView({ reason, onReload }: UnusablePhotoViewProps) 
 }
 
 const styles = StyleSheet.create({
-  title: { alignSelf: 'center', maxWidth: 256 },
+  title: { alignSelf: 'center', maxWidth: 264 },
 });

@@ -10,6 +10,7 @@ import { getPlacementFrame, type Size } from '../../../domain/placementGeometry'
 import type { Sticker } from '../../../domain/sticker';
 import type { Viewport } from '../../../domain/viewport';
 import { getStickerLabel } from '../../../i18n/formatting';
+import { MIN_TARGET_SIZE } from '../../../ui/theme';
 import type { EditorStore } from '../state/editorStore';
 import { listActionNames, performAction } from './placementActions';
 
@@ -65,11 +66,10 @@ const getActionLabels = memoize((t: TFunction) =>
 
 const PlacementElement = memo(function PlacementElement(props: PlacementElementProps) {
   const { store, placement, sticker, boardSize, isSelected, t, language } = props;
-  const { centerX, centerY, width, height, rotation } = getPlacementFrame(
-    placement,
-    sticker,
-    boardSize,
-  );
+  const frame = getPlacementFrame(placement, sticker, boardSize);
+  const { centerX, centerY, rotation } = frame;
+  const width = Math.max(frame.width, MIN_TARGET_SIZE);
+  const height = Math.max(frame.height, MIN_TARGET_SIZE);
   const name = getStickerLabel(sticker, t, language);
   const actionLabels = getActionLabels(t);
   return (

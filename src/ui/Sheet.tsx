@@ -184,6 +184,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handleBar: { width: 36, height: 5, borderRadius: radii.capsule, backgroundColor: colors.border },
   headerBackground: {
+    // Covers the rounding gap through which scrolled content would show above the header.
+    marginTop: -1,
+    paddingTop: 1,
     borderTopLeftRadius: radii.tile,
     borderTopRightRadius: radii.tile,
     backgroundColor: colors.background,

@@ -65,8 +65,7 @@ export const backup: typeof english = {
     },
     missingImage: {
       title: '画像が見つかりません',
-      message:
-        '以前のバックアップを復元するか、画像が表示されないステッカーやボードを削除してから、もう一度お試しください。',
+      message: '以前のバックアップを復元するか、画像のないステッカーやボードを削除してください。',
     },
     notEnoughStorage: {
       title: '空き容量が足りません',

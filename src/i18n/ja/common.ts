@@ -34,7 +34,7 @@ export const common: typeof english = {
       message: 'このコレクションは新しいバージョンで保存されています。アプリを更新してください。',
     },
     unreadable: {
-      title: 'コレクションを開けません',
+      title: 'コレクションを\n開けません',
       message:
         '何も削除されていません。空き容量を増やすか端末を再起動して、もう一度お試しください。',
     },

@@ -23,7 +23,7 @@ export const editor: typeof english = {
   },
   missingBoard: {
     title: 'ボードが見つかりません',
-    message: 'このボードは削除されています。ステッカーはライブラリに残っています。',
+    message: 'このボードは削除されています。\nステッカーは残っています。',
     action: 'ボード一覧へ',
   },
   placement: {

@@ -9,7 +9,7 @@ export const library: typeof english = {
   },
   empty: {
     title: '最初の1枚を撮影しよう',
-    message: '無地の場所に置いて撮るだけ。背景は自動で消えます。',
+    message: '無地の場所に置いて撮るだけ。\n背景は自動で消えます。',
     action: 'カメラを開く',
   },
   loadFailure: {
@@ -25,7 +25,7 @@ export const library: typeof english = {
   },
   noResults: {
     title: '見つかりませんでした',
-    message: '言葉を減らすか、名前・お店・メモ・タグの一部で検索してください。',
+    message: '言葉を減らすか、名前やメモの一部で検索してください。',
     messageWithTag: 'このタグには一致するステッカーがありません。',
     showAll: 'すべて表示',
     searchAllTags: 'すべてから検索',

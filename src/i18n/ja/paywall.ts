@@ -17,7 +17,7 @@ export const paywall: typeof english = {
   benefits: {
     unlimited: {
       title: 'ステッカーもボードも無制限',
-      detail: '無料プランはステッカー{{stickerLimit}}枚、ボード{{boardLimit}}枚',
+      detail: '無料プランは{{stickerLimit}}枚、ボード{{boardLimit}}枚まで',
     },
     styles: {
       title: 'すべてのふちどりとパターン',

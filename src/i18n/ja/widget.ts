@@ -7,7 +7,7 @@ export const widget: typeof english = {
   boardToShow: '表示するボード',
   noBoards: 'ボードを作ると、ここで選べるようになります。',
   goToBoards: 'ボード一覧へ',
-  boardDeleted: 'そのボードは削除されています。別のボードを選んでください。',
+  boardDeleted: 'そのボードは削除されています',
   instructions: 'ホーム画面に追加するには',
   steps: {
     ios: {

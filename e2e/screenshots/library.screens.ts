@@ -40,6 +40,7 @@ captureScreens('library', { seed }, async ({ app, page, t, capture }) => {
   await capture('library-select');
 
   await app.pressButton(t('library.selection.tag'));
+  await capture('library-tag-unchanged');
   await page.getByRole('checkbox', { name: 'Favourites' }).last().click();
   await capture('library-tag');
   await app.pressButton(t('common.cancel'));

@@ -5,6 +5,7 @@ import { findDetailMatch, findTextMatch, type TextMatch } from '../domain/search
 import type { Sticker } from '../domain/sticker';
 import { Text } from '../ui/Text';
 import { spacing } from '../ui/theme';
+import { CONSTRAINED_FONT_SCALE } from '../ui/typography';
 
 /** A longer lead-in, in UTF-16 units, would push the match out of a cell's single line. */
 const MAX_LEAD_IN_LENGTH = { name: 8, detail: 3 };
@@ -16,7 +17,12 @@ export function SearchCaption({ sticker, words }: { sticker: Sticker; words: str
   const detailMatch = findDetailMatch(sticker, words);
   return (
     <View style={styles.caption}>
-      <Text variant="label" numberOfLines={1} isCentered>
+      <Text
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+        isCentered
+      >
         {nameMatch ? (
           <Excerpt textMatch={nameMatch} field="name" />
         ) : (
@@ -24,7 +30,13 @@ export function SearchCaption({ sticker, words }: { sticker: Sticker; words: str
         )}
       </Text>
       {detailMatch && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1} isCentered>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          isCentered
+        >
           {t(`library.search.matchedField.${detailMatch.field}`)}
           <Excerpt textMatch={detailMatch} field="detail" />
         </Text>
@@ -38,7 +50,11 @@ function Excerpt({ textMatch, field }: { textMatch: TextMatch; field: 'name' | '
   return (
     <>
       {before.length > MAX_LEAD_IN_LENGTH[field] ? '…' : before.replaceAll('\n', ' ')}
-      <Text variant={field === 'name' ? 'label' : 'caption'} color="accent">
+      <Text
+        variant={field === 'name' ? 'label' : 'caption'}
+        color="accent"
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+      >
         {match}
       </Text>
       {after.replaceAll('\n', ' ')}

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text';
-import { SHORT_WINDOW_HEIGHT, spacing } from './theme';
+import { spacing } from './theme';
+import { useWindowClass } from './useWindowClass';
 
 /** Keeps the title and the action visible without scrolling on a small phone. */
 const MAX_ILLUSTRATION_HEIGHT_RATIO = { short: 0.27, tall: 0.42 };
@@ -21,9 +22,9 @@ interface EmptyStateProps {
 /** An empty or error state that fills its parent. */
 export function EmptyState(props: EmptyStateProps) {
   const { illustration, illustrationSize = 260, title, message, children } = props;
-  const { height } = useWindowDimensions();
-  const maxSize =
-    height * MAX_ILLUSTRATION_HEIGHT_RATIO[height < SHORT_WINDOW_HEIGHT ? 'short' : 'tall'];
+  const { height, fontScale } = useWindowDimensions();
+  const { isShort } = useWindowClass();
+  const maxSize = (height / fontScale) * MAX_ILLUSTRATION_HEIGHT_RATIO[isShort ? 'short' : 'tall'];
   const size = Math.min(illustrationSize, maxSize);
   return (
     <ScrollView

@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { spacing } from './theme';
 import { Touchable } from './Touchable';
 import { createThemedStyles, useTheme } from './useTheme';
+import { useWindowClass } from './useWindowClass';
 
 interface ListRowProps {
   title: string;
@@ -30,19 +31,21 @@ export function ListRow(props: ListRowProps) {
   const chevron = onPress && (
     <CaretRightIcon size={16} weight="bold" color={colors.textSecondary} />
   );
+  const { isTextLarge } = useWindowClass();
   const rowStyle = [styles.row, hasSeparator && styles.separator];
   const content = (
     <>
       {RowIcon ? <RowIcon size={22} color={colors.text} /> : props.leading}
       <View style={styles.titles}>
         <Text variant="rowTitle">{title}</Text>
+        {value !== undefined && isTextLarge && <Text color="textSecondary">{value}</Text>}
         {subtitle !== undefined && (
           <Text variant="footnote" color="textSecondary">
             {subtitle}
           </Text>
         )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isTextLarge && (
         <Text color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, spacing, type ColorName } from './theme';
+import { CONSTRAINED_FONT_SCALE } from './typography';
 import { useGoBack } from './useGoBack';
 
 interface ScreenHeaderProps {
@@ -36,12 +37,22 @@ export function ScreenHeader(props: ScreenHeaderProps) {
       </View>
       <View style={styles.titles}>
         {title !== undefined && (
-          <Text role="heading" variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            role="heading"
+            variant="cardTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          >
             {title}
           </Text>
         )}
         {typeof subtitle === 'string' ? (
-          <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : (

@@ -6,6 +6,7 @@ import { ProBadge } from './ProBadge';
 import { Text } from './Text';
 import { radii, shadows, spacing } from './theme';
 import { Touchable } from './Touchable';
+import { CONSTRAINED_FONT_SCALE } from './typography';
 import { createThemedStyles, useTheme } from './useTheme';
 
 interface SegmentedControlProps<Value> {
@@ -40,7 +41,13 @@ export function SegmentedControl<Value>({
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               {OptionIcon && <OptionIcon size={18} weight="bold" color={colors[color]} />}
-              <Text variant="label" color={color} isCentered style={styles.label}>
+              <Text
+                variant="label"
+                color={color}
+                isCentered
+                maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+                style={styles.label}
+              >
                 {label}
               </Text>
               {isLocked && <ProBadge />}

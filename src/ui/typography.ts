@@ -50,6 +50,9 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   tab: 1.2,
 };
 
+/** The `maxFontSizeMultiplier` of text in a bar or a grid cell, which cannot grow with it. */
+export const CONSTRAINED_FONT_SCALE = 1.3;
+
 export function getMaxFontScale(variant: TextVariant): number {
   return MAX_FONT_SCALES[variant] ?? 2;
 }

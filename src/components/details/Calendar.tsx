@@ -16,10 +16,8 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { CONSTRAINED_FONT_SCALE } from '../../ui/typography';
 import { createThemedStyles } from '../../ui/useTheme';
-
-/** Seven columns have no room for larger text. */
-const MAX_FONT_SCALE = 1.4;
 
 const PAGE_STEPS = {
   previousYear: { monthCount: -12, icon: CaretDoubleLeftIcon },
@@ -58,7 +56,7 @@ export function Calendar({ selectedDate, onPick }: CalendarProps) {
         <AnnouncedText
           variant="cardTitle"
           isCentered
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
           style={styles.column}
         >
           {formatDate(toCalendarDate(month), i18n.language, { year: 'numeric', month: 'long' })}
@@ -73,7 +71,7 @@ export function Calendar({ selectedDate, onPick }: CalendarProps) {
             variant="caption"
             color="textSecondary"
             isCentered
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
             style={styles.column}
           >
             {formatDate(date, i18n.language, { weekday: 'short' })}
@@ -122,7 +120,7 @@ function Day({ date, isSelected, isToday, isInMonth, onPress }: DayProps) {
         <Text
           variant={isInMonth ? 'rowTitle' : 'footnote'}
           color={isSelected ? 'onAccent' : unselectedColor}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
         >
           {parseISO(date).getDate()}
         </Text>

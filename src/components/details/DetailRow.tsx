@@ -1,16 +1,14 @@
 import type { Icon } from 'phosphor-react-native';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, spacing } from '../../ui/theme';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
+import { useWindowClass } from '../../ui/useWindowClass';
 
 /** The `bottomOffset` of a keyboard-aware form: room for the suggestions or error below a field. */
 export const FIELD_KEYBOARD_OFFSET = 84;
-
-/** From this text size on, the label moves above the value. */
-const STACKED_FONT_SCALE = 1.3;
 
 interface DetailRowProps {
   icon: Icon;
@@ -25,7 +23,7 @@ export function DetailRow(props: DetailRowProps) {
   const { icon: RowIcon, label, children, footer, hasSeparator = true } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useWindowClass().isTextLarge;
   return (
     <View style={[styles.container, hasSeparator && styles.separator]}>
       <View style={!isStacked && styles.row}>

@@ -8,8 +8,9 @@ import { useBoards } from '../../queries/useBoards';
 import { useStickers } from '../../queries/useStickers';
 import { useServices } from '../../services/useServices';
 import { Text } from '../../ui/Text';
-import { radii, shadows, SHORT_WINDOW_HEIGHT, THEMES } from '../../ui/theme';
+import { radii, shadows, THEMES } from '../../ui/theme';
 import { ColorSchemeOverride } from '../../ui/useTheme';
+import { useWindowClass } from '../../ui/useWindowClass';
 import { BOX_HEIGHT, BOX_WIDTH, BoxBack, BoxFront } from './BoxDrawing';
 
 const MAX_HEIGHT_RATIO = { short: 0.24, tall: 0.31 };
@@ -39,7 +40,8 @@ export function CollectionBox({ badge }: { badge?: CollectionBoxBadge }) {
   const stickerCount = useStickers().data?.length ?? 0;
   const boardCount = useBoards().data?.length ?? 0;
   const { height } = useWindowDimensions();
-  const maxHeight = height * MAX_HEIGHT_RATIO[height < SHORT_WINDOW_HEIGHT ? 'short' : 'tall'];
+  const { isShort } = useWindowClass();
+  const maxHeight = height * MAX_HEIGHT_RATIO[isShort ? 'short' : 'tall'];
   const scale = Math.min(1, maxHeight / BOX_HEIGHT);
 
   return (

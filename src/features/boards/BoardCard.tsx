@@ -10,6 +10,8 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { CONSTRAINED_FONT_SCALE } from '../../ui/typography';
+import { useWindowClass } from '../../ui/useWindowClass';
 import type { BoardDialog } from './BoardDialogs';
 import { formatEditDate } from './formatEditDate';
 
@@ -23,6 +25,7 @@ interface BoardCardProps {
 
 export function BoardCard({ board, onOpen, onOpenDialog }: BoardCardProps) {
   const { t, i18n } = useTranslation();
+  const { isNarrow } = useWindowClass();
   const thumbnailRef = useRef<ComponentRef<typeof View>>(null);
   const summary = [
     t('common.stickerCount', { count: board.placementCount }),
@@ -47,10 +50,20 @@ export function BoardCard({ board, onOpen, onOpenDialog }: BoardCardProps) {
         <View ref={thumbnailRef} collapsable={false}>
           <BoardThumbnail board={board} style={styles.thumbnail} />
         </View>
-        <Text variant="cardTitle" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="cardTitle"
+          numberOfLines={isNarrow ? 2 : 1}
+          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+          style={styles.title}
+        >
           {board.title}
         </Text>
-        <Text variant="footnote" color="textSecondary" numberOfLines={1}>
+        <Text
+          variant="footnote"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+        >
           {summary}
         </Text>
       </Touchable>

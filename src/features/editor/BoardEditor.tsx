@@ -23,7 +23,6 @@ import { useEditorSession } from './state/useEditorSession';
 import { useEditorLayout } from './useEditorLayout';
 import { useFraming } from './useFraming';
 
-const NARROW_SCREEN_WIDTH = 360;
 const SEED_COUNT = 2 ** 31;
 
 export function BoardEditor({ board, stickers }: { board: SavedBoard; stickers: Sticker[] }) {
@@ -91,7 +90,6 @@ export function BoardEditor({ board, stickers }: { board: SavedBoard; stickers: 
             />
             <MainToolbar
               store={store}
-              isNarrow={layout.screenSize.width < NARROW_SCREEN_WIDTH}
               onAddSticker={openAddSheet}
               onOpenBackground={() => sheets.openSheet('background')}
             />

@@ -3,7 +3,7 @@ import { compact, xor } from 'es-toolkit';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { NoSearchResults } from '../../components/NoSearchResults';
@@ -14,10 +14,11 @@ import { MAX_EXCHANGE_STICKER_COUNT } from '../../domain/exchangePackage';
 import type { Sticker } from '../../domain/sticker';
 import { Button } from '../../ui/Button';
 import { playHaptic } from '../../ui/haptics';
-import { MIN_TARGET_SIZE, shadows, spacing, SHORT_WINDOW_HEIGHT } from '../../ui/theme';
+import { MIN_TARGET_SIZE, shadows, spacing } from '../../ui/theme';
 import { useBackButton } from '../../ui/useBackButton';
 import { useTabBarClearance } from '../../ui/useBottomInset';
 import { useErrorToast } from '../../ui/useErrorToast';
+import { useWindowClass } from '../../ui/useWindowClass';
 import { SendOptions } from './SendOptions';
 import { SendPanel } from './SendPanel';
 import { useSendStickers } from './useSendStickers';
@@ -28,7 +29,6 @@ const MIN_SEARCHABLE_STICKER_COUNT = 31;
 export function StickerSender({ stickers }: { stickers: Sticker[] }) {
   const { t } = useTranslation();
   const { showError } = useErrorToast();
-  const { height, fontScale } = useWindowDimensions();
   const paddingBottom = useTabBarClearance();
   const search = useStickerSearch(stickers);
   const gridRef = useRef<StickerGridHandle>(null);
@@ -55,7 +55,7 @@ export function StickerSender({ stickers }: { stickers: Sticker[] }) {
     setPickedIds(nextIds);
   }
 
-  const isPanelFixed = height / fontScale >= SHORT_WINDOW_HEIGHT;
+  const isPanelFixed = !useWindowClass().isShort;
   const isSearchable = stickers.length >= MIN_SEARCHABLE_STICKER_COUNT || search.isFiltering;
   // The introduction would push the search results behind the keyboard.
   const showsIntroduction = !useKeyboardState(({ isVisible }) => isVisible);

@@ -1,12 +1,13 @@
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FREE_BOARD_LIMIT, FREE_STICKER_LIMIT, type PaywallReason } from '../../domain/freeTier';
 import { Text } from '../../ui/Text';
-import { radii, SHORT_WINDOW_HEIGHT, spacing } from '../../ui/theme';
+import { radii, spacing } from '../../ui/theme';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
+import { useWindowClass } from '../../ui/useWindowClass';
 
 interface PaywallHeadingProps {
   reason: PaywallReason;
@@ -17,7 +18,7 @@ export function PaywallHeading({ reason, isAlreadyPro }: PaywallHeadingProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { isShort } = useWindowClass();
   const ReasonIcon = isAlreadyPro || reason === 'upgrade' ? SealCheckIcon : LockKeyIcon;
   const limits = { stickerLimit: FREE_STICKER_LIMIT, boardLimit: FREE_BOARD_LIMIT };
   return (
@@ -28,8 +29,8 @@ export function PaywallHeading({ reason, isAlreadyPro }: PaywallHeadingProps) {
           {isAlreadyPro ? t('paywall.alreadyPro') : t(`paywall.reasons.${reason}`, limits)}
         </Text>
       </View>
-      <Text role="heading" variant={isShortWindow ? 'title' : 'display'}>
-        {t(isShortWindow ? 'paywall.title' : 'paywall.twoLineTitle')}
+      <Text role="heading" variant={isShort ? 'title' : 'display'}>
+        {t(isShort ? 'paywall.title' : 'paywall.twoLineTitle')}
       </Text>
     </View>
   );

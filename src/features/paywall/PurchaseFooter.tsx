@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 import { spacing } from '../../ui/theme';
+import { CONSTRAINED_FONT_SCALE } from '../../ui/typography';
 import { useTheme } from '../../ui/useTheme';
 import { StoreNoticeLine } from './StoreNoticeLine';
 import { useStoreActions } from './useStoreActions';
@@ -73,10 +74,15 @@ function Price({ displayPrice }: { displayPrice: string }) {
   const { t } = useTranslation();
   return (
     <View accessible>
-      <Text variant="heading" isCentered maxFontSizeMultiplier={1.4}>
+      <Text variant="heading" isCentered maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
         {t('paywall.monthlyPrice', { displayPrice })}
       </Text>
-      <Text variant="footnote" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="footnote"
+        color="textSecondary"
+        isCentered
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+      >
         {t('paywall.renewal')}
       </Text>
     </View>

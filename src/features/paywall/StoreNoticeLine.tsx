@@ -7,6 +7,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
+import { CONSTRAINED_FONT_SCALE } from '../../ui/typography';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { createThemedStyles, useTheme } from '../../ui/useTheme';
 import type { StoreNotice } from './useStoreActions';
@@ -33,7 +34,12 @@ export function StoreNoticeLine({ notice }: { notice: StoreNotice }) {
       <View>
         <NoticeIcon size={18} weight="bold" color={colors[color]} />
       </View>
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.4} style={styles.message}>
+      <Text
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
     </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isPast } from 'date-fns/isPast';
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import daisy from '../../../assets/illustrations/daisy-peeled.png';
 import proSeal from '../../../assets/illustrations/pro-seal.png';
@@ -17,10 +17,9 @@ import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { createThemedStyles } from '../../ui/useTheme';
+import { useWindowClass } from '../../ui/useWindowClass';
 
 const SEAL_SIZE = 116;
-/** In a narrower window the daisy would overlap the button. */
-const MIN_DAISY_WINDOW_WIDTH = 360;
 
 function useCardTexts() {
   const { t } = useTranslation();
@@ -46,7 +45,8 @@ export function ProCard() {
   const styles = useStyles();
   const navigation = useNavigation<RootNavigation>();
   const { title, status, action } = useCardTexts();
-  const hasDaisy = useWindowDimensions().width >= MIN_DAISY_WINDOW_WIDTH;
+  // In a narrow window the daisy would overlap the button.
+  const hasDaisy = !useWindowClass().isNarrow;
   return (
     <Touchable
       label={[title, status, action].join(', ')}

@@ -61,7 +61,7 @@ export const capture = {
   },
   selectArea: {
     title: 'Select area',
-    hint: 'Draw a box around one sticker\nto cut it out on its own.',
+    hint: 'Draw a box around one sticker to cut it out on its own.',
     confirm: 'Cut out',
     noSubject: 'Couldn’t find a sticker there. Move the box, or crop by hand.',
     timeout: 'That took too long. Try again, or crop by hand.',

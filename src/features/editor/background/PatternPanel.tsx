@@ -10,6 +10,7 @@ import { ProBadge } from '../../../ui/ProBadge';
 import { RING_INSET, SelectionRing } from '../../../ui/SelectionRing';
 import { Text } from '../../../ui/Text';
 import { radii, shadows, spacing } from '../../../ui/theme';
+import { CONSTRAINED_FONT_SCALE } from '../../../ui/typography';
 import { ColorOption } from '../style/ColorOption';
 import { OptionButton } from '../style/OptionButton';
 import { BACKGROUND_COLORS, TINT_NAMES } from './backgroundColors';
@@ -79,7 +80,12 @@ function PatternOption({
         </View>
         {isLocked && <ProBadge style={styles.badge} />}
       </SelectionRing>
-      <Text variant="caption" color={isSelected ? 'accent' : 'text'} isCentered>
+      <Text
+        variant="caption"
+        color={isSelected ? 'accent' : 'text'}
+        isCentered
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+      >
         {label}
       </Text>
     </OptionButton>

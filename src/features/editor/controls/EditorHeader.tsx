@@ -8,6 +8,7 @@ import { Button } from '../../../ui/Button';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
+import { CONSTRAINED_FONT_SCALE } from '../../../ui/typography';
 import { useTheme } from '../../../ui/useTheme';
 import { HEADER_HEIGHT } from '../editorLayout';
 import { selectHasUnsavedChanges, type EditorState, type EditorStore } from '../state/editorStore';
@@ -24,7 +25,12 @@ function SaveStatus({ store }: { store: EditorStore }) {
   return (
     <View style={styles.status}>
       {status === 'saved' && <CheckIcon size={12} weight="bold" color={colors.textSecondary} />}
-      <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+      >
         {t(`editor.saveStatus.${status}`)}
       </Text>
     </View>

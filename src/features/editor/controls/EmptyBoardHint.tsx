@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import illustration from '../../../../assets/illustrations/daisy-peeled.png';
 import { Text } from '../../../ui/Text';
 import { radii, shadows, spacing } from '../../../ui/theme';
+import { CONSTRAINED_FONT_SCALE } from '../../../ui/typography';
 import { createThemedStyles } from '../../../ui/useTheme';
 import type { EditorLayout } from '../editorLayout';
 import type { EditorStore } from '../state/editorStore';
@@ -23,10 +24,15 @@ export function EmptyBoardHint({ store, layout }: { store: EditorStore; layout: 
     <View style={[styles.container, { left: x, top: y, width, height }]}>
       <View style={styles.card}>
         <Image source={illustration} alt="" contentFit="contain" style={styles.illustration} />
-        <Text variant="cardTitle" isCentered maxFontSizeMultiplier={1.4}>
+        <Text variant="cardTitle" isCentered maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}>
           {t('editor.emptyBoard.title')}
         </Text>
-        <Text variant="footnote" color="textSecondary" isCentered maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="footnote"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+        >
           {t('editor.emptyBoard.message')}
         </Text>
       </View>

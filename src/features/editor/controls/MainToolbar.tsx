@@ -12,21 +12,21 @@ import { radii, shadows, spacing } from '../../../ui/theme';
 import { ToolbarButton } from '../../../ui/ToolbarButton';
 import { Touchable } from '../../../ui/Touchable';
 import { createThemedStyles, useTheme } from '../../../ui/useTheme';
+import { useWindowClass } from '../../../ui/useWindowClass';
 import { MAIN_TOOLBAR_HEIGHT } from '../editorLayout';
 import type { EditorStore } from '../state/editorStore';
 
 interface MainToolbarProps {
   store: EditorStore;
-  /** If true, the Add sticker button has no icon and the bar is tighter. */
-  isNarrow: boolean;
   onAddSticker: () => void;
   onOpenBackground: () => void;
 }
 
-export function MainToolbar({ store, isNarrow, onAddSticker, onOpenBackground }: MainToolbarProps) {
+export function MainToolbar({ store, onAddSticker, onOpenBackground }: MainToolbarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { isNarrow } = useWindowClass();
   const canUndo = useStore(store, (state) => state.history.past.length > 0);
   const canRedo = useStore(store, (state) => state.history.future.length > 0);
   const { undo, redo } = store.getState();

@@ -11,6 +11,7 @@ import { MAX_ZOOM, MIN_ZOOM, type Viewport } from '../../../domain/viewport';
 import { Text } from '../../../ui/Text';
 import { radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { CONSTRAINED_FONT_SCALE } from '../../../ui/typography';
 import { useTheme } from '../../../ui/useTheme';
 
 interface ZoomButtonProps {
@@ -41,7 +42,7 @@ export function ZoomButton({ viewport, onPress }: ZoomButtonProps) {
       <Text
         variant="caption"
         color="textSecondary"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
         style={styles.label}
       >
         {percent}%

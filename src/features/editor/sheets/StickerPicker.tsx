@@ -1,7 +1,7 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import emptyIllustration from '../../../../assets/illustrations/library-empty.png';
 import { NoSearchResults } from '../../../components/NoSearchResults';
@@ -12,10 +12,11 @@ import type { Sticker } from '../../../domain/sticker';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { Text } from '../../../ui/Text';
-import { radii, SHORT_WINDOW_HEIGHT, spacing } from '../../../ui/theme';
+import { radii, spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useBottomInset } from '../../../ui/useBottomInset';
 import { createThemedStyles, useTheme } from '../../../ui/useTheme';
+import { useWindowClass } from '../../../ui/useWindowClass';
 
 interface StickerPickerProps {
   stickers: Sticker[];
@@ -28,7 +29,7 @@ export function StickerPicker({ stickers, onPick, onCapture }: StickerPickerProp
   const { t } = useTranslation();
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { isShort } = useWindowClass();
   const search = useStickerSearch(stickers);
   const renderScrollComponent = useBottomSheetScrollableCreator();
 
@@ -36,7 +37,7 @@ export function StickerPicker({ stickers, onPick, onCapture }: StickerPickerProp
     return (
       <EmptyState
         illustration={emptyIllustration}
-        illustrationSize={isShortWindow ? 56 : 140}
+        illustrationSize={isShort ? 56 : 140}
         title={t('library.empty.title')}
         message={t('library.empty.message')}
         paddingBottom={bottomInset}

@@ -7,6 +7,7 @@ import { FILTERS, type Filter } from '../../../domain/stickerStyle';
 import { useFilterPreview } from '../../../queries/usePreviews';
 import { Text } from '../../../ui/Text';
 import { radii, spacing } from '../../../ui/theme';
+import { CONSTRAINED_FONT_SCALE } from '../../../ui/typography';
 import { createThemedStyles } from '../../../ui/useTheme';
 import { OptionButton } from './OptionButton';
 
@@ -61,7 +62,12 @@ function FilterOption({
         transition={120}
         style={styles.preview}
       />
-      <Text variant="caption" color={isSelected ? 'accent' : 'text'} isCentered>
+      <Text
+        variant="caption"
+        color={isSelected ? 'accent' : 'text'}
+        isCentered
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+      >
         {label}
       </Text>
     </OptionButton>

@@ -13,6 +13,7 @@ import { Slider } from '../../../ui/Slider';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { CONSTRAINED_FONT_SCALE } from '../../../ui/typography';
 import { OptionSection } from './OptionSection';
 
 const WIDTH_STEP = 0.5;
@@ -65,7 +66,12 @@ function WidthSlider({ value, onPreview, onChange }: OutlineWidthPickerProps) {
   const isSlidingRef = useRef(false);
   return (
     <View style={styles.slider}>
-      <Text aria-hidden variant="footnote" color="textSecondary">
+      <Text
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+        aria-hidden
+        variant="footnote"
+        color="textSecondary"
+      >
         {0}
       </Text>
       <Slider
@@ -81,7 +87,12 @@ function WidthSlider({ value, onPreview, onChange }: OutlineWidthPickerProps) {
         }}
         style={styles.track}
       />
-      <Text aria-hidden variant="footnote" color="textSecondary">
+      <Text
+        maxFontSizeMultiplier={CONSTRAINED_FONT_SCALE}
+        aria-hidden
+        variant="footnote"
+        color="textSecondary"
+      >
         {MAX_OUTLINE_WIDTH}
       </Text>
     </View>

@@ -1,20 +1,13 @@
 import { createContext, use } from 'react';
-import {
-  StyleSheet,
-  useColorScheme,
-  type ImageStyle,
-  type TextStyle,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 import { THEMES, type ColorScheme, type Theme } from './theme';
 
-/** Overrides the system's colour scheme for a subtree. */
-export const ColorSchemeOverride = createContext<ColorScheme | undefined>(undefined);
+/** `App` provides the system's colour scheme, and a subtree can override it. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return THEMES[use(ColorSchemeOverride) ?? systemScheme];
+  return THEMES[use(ColorSchemeContext)];
 }
 
 /** Returns a hook that selects the style sheet of the current theme. Call it at module level. */

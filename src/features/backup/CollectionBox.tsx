@@ -9,7 +9,7 @@ import { useStickers } from '../../queries/useStickers';
 import { useServices } from '../../services/useServices';
 import { Text } from '../../ui/Text';
 import { radii, shadows, THEMES } from '../../ui/theme';
-import { ColorSchemeOverride } from '../../ui/useTheme';
+import { ColorSchemeContext } from '../../ui/useTheme';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { BOX_HEIGHT, BOX_WIDTH, BoxBack, BoxFront } from './BoxDrawing';
 
@@ -51,7 +51,7 @@ export function CollectionBox({ badge }: { badge?: CollectionBoxBadge }) {
         <BoxBack hasOutlines={stickerCount === 0} />
         <NewestStickers />
         <BoxFront />
-        <ColorSchemeOverride value="light">
+        <ColorSchemeContext value="light">
           <View accessible style={styles.label}>
             <Text variant="cardTitle" allowFontScaling={false} numberOfLines={1}>
               {t('common.stickerCount', { count: stickerCount })}
@@ -60,7 +60,7 @@ export function CollectionBox({ badge }: { badge?: CollectionBoxBadge }) {
               {t('backup.boardCount', { count: boardCount })}
             </Text>
           </View>
-        </ColorSchemeOverride>
+        </ColorSchemeContext>
         {badge && <Badge {...BADGES[badge]} />}
       </View>
     </View>

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/useServices';
 import { Screen } from '../../ui/Screen';
-import { ColorSchemeOverride } from '../../ui/useTheme';
+import { ColorSchemeContext } from '../../ui/useTheme';
 import { CameraUnavailable } from './camera/CameraUnavailable';
 import { useCameraPermission } from './camera/useCameraPermission';
 import { Viewfinder } from './camera/Viewfinder';
@@ -31,12 +31,12 @@ export function CaptureScreen({ navigation }: RootScreenProps<'Capture'>) {
   };
 
   return (
-    <ColorSchemeOverride value="dark">
+    <ColorSchemeContext value="dark">
       <Screen background="canvas">
         <CameraContent onPhotoTaken={reviewCameraPhoto} onPickPhotos={pickPhotos} />
       </Screen>
       <PhotosDeniedSheet {...deniedSheetProps} />
-    </ColorSchemeOverride>
+    </ColorSchemeContext>
   );
 }
 

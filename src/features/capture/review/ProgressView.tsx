@@ -10,7 +10,7 @@ import { CROSS_FADE } from '../../../ui/motion';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { TextButton } from '../../../ui/TextButton';
 import { spacing } from '../../../ui/theme';
-import { ColorSchemeOverride } from '../../../ui/useTheme';
+import { ColorSchemeContext } from '../../../ui/useTheme';
 import { LiftedCutouts } from './LiftedCutouts';
 import { useReview } from './reviewContext';
 import { ReviewLayout } from './ReviewLayout';
@@ -54,7 +54,7 @@ export function ProgressView({ photo }: { photo: Photo | null }) {
     ? t('capture.lifted', { count: getIncludedCutouts(state.cutouts).length })
     : t('capture.lifting');
   return (
-    <ColorSchemeOverride value="dark">
+    <ColorSchemeContext value="dark">
       <ReviewLayout
         title={t('capture.title')}
         background="canvas"
@@ -82,7 +82,7 @@ export function ProgressView({ photo }: { photo: Photo | null }) {
           )}
         </View>
       </ReviewLayout>
-    </ColorSchemeOverride>
+    </ColorSchemeContext>
   );
 }
 

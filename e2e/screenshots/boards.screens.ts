@@ -7,6 +7,7 @@ captureScreens('boards, empty', {}, async ({ app, t, capture }) => {
   await app.pressButton(t('boards.empty.action'));
   await capture('board-create');
   await app.pressButton(t('boards.createBoard'));
+  await app.getButton(t('editor.addSticker')).waitFor();
   await capture('editor-empty');
   await app.pressButton(t('editor.addSticker'));
   await capture('editor-add-empty');

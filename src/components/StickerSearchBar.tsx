@@ -11,6 +11,7 @@ import { TextField } from '../ui/TextField';
 import { spacing } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import { useTheme } from '../ui/useTheme';
+import { useWindowClass } from '../ui/useWindowClass';
 import type { StickerSearch } from './useStickerSearch';
 
 interface StickerSearchBarProps {
@@ -23,6 +24,7 @@ interface StickerSearchBarProps {
 export function StickerSearchBar({ search, trailing }: StickerSearchBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useWindowClass();
   const clearButton = (
     <Touchable
       label={t('library.search.clear')}
@@ -41,7 +43,7 @@ export function StickerSearchBar({ search, trailing }: StickerSearchBarProps) {
             role="searchbox"
             icon={MagnifyingGlassIcon}
             label={t('library.search.label')}
-            placeholder={t('library.search.placeholder')}
+            placeholder={t(isNarrow ? 'library.search.label' : 'library.search.placeholder')}
             value={search.query}
             onChangeText={search.setQuery}
             autoCapitalize="none"

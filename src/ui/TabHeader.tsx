@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, spacing } from './theme';
+import { useWindowClass } from './useWindowClass';
 
 interface TabHeaderProps {
   title: string;
@@ -13,10 +14,11 @@ interface TabHeaderProps {
 }
 
 export function TabHeader({ title, badge, children }: TabHeaderProps) {
+  const { isNarrow } = useWindowClass();
   return (
     <View style={styles.header}>
       <View style={styles.title}>
-        <Text role="heading" variant="display" style={styles.titleText}>
+        <Text role="heading" variant={isNarrow ? 'title' : 'display'} style={styles.titleText}>
           {title}
         </Text>
         {badge}

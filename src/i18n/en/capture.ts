@@ -69,7 +69,7 @@ export const capture = {
   },
   crop: {
     title: 'Crop by hand',
-    hint: 'Drag the corners around your sticker.\nYou can tidy the edges with the brush next.',
+    hint: 'Drag the corners around your sticker.\nYou can tidy the edges next.',
     confirm: 'Use this crop',
     rectangle: 'Rectangle',
     roundedRectangle: 'Rounded',
@@ -82,7 +82,7 @@ export const capture = {
     },
     timeout: {
       title: 'That took too long',
-      message: 'The cutout stopped after {{seconds}} seconds.\nYour photo is still here.',
+      message: 'The cutout stopped after {{seconds}} seconds. Your photo is still here.',
     },
     failed: {
       title: 'The cutout didn’t work',
@@ -115,7 +115,7 @@ export const capture = {
   batch: {
     title_one: '{{count}} sticker saved',
     title_other: '{{count}} stickers saved',
-    message: 'Got them together?\nAdd the details once, for all of them.',
+    message: 'Got them together?\nAdd the details once for all.',
     discardTitle: 'Discard these details?',
     discardMessage: 'Your stickers stay in the library.',
   },

@@ -41,7 +41,7 @@ export const exchange = {
     tooLarge: {
       title: 'This file is too large',
       message:
-        'An exchange file can be up to 25 MB. Ask your friend to send fewer stickers at a time.',
+        'An exchange file can be up to 25\u00A0MB. Ask your friend to send fewer stickers at a time.',
     },
     storageFull: {
       title: 'Not enough storage',

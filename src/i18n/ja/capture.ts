@@ -12,14 +12,14 @@ export const capture: typeof english = {
   pickerFailed: '写真を開けませんでした。別の写真をお試しください。',
   cameraDenied: {
     title: 'カメラへのアクセスが\nオフです',
-    message: '設定でカメラを許可してください。写真は端末内で切り抜かれ、送信されません。',
+    message: '設定でカメラを許可してください。\n写真は端末の外に送られません。',
   },
   cameraFailed: {
     title: 'カメラを起動できません',
     message: 'ほかのアプリが使用中かもしれません。もう一度試すか、写真から選んでください。',
   },
   photosDenied: {
-    title: '写真へのアクセスがオフです',
+    title: '写真にアクセスできません',
     message:
       '写真を選ぶには、設定でアクセスを許可してください。写真は端末内で切り抜かれ、送信されません。',
   },
@@ -42,8 +42,8 @@ export const capture: typeof english = {
   save_other: '{{count}}枚を保存',
   saveFailed: '保存できませんでした。もう一度お試しください。',
   nothingToSave: 'すべて消去されています。残す部分を復元してください。',
-  limitNotice_one: '{{count}}枚を保存しました。無料プランの上限のため、残りは未保存です。',
-  limitNotice_other: '{{count}}枚を保存しました。無料プランの上限のため、残りは未保存です。',
+  limitNotice_one: '{{count}}枚を保存しました。残りの保存にはProが必要です。',
+  limitNotice_other: '{{count}}枚を保存しました。残りの保存にはProが必要です。',
   brush: {
     canvas: '切り抜き。ドラッグで修正、ピンチで拡大します。',
     erase: '消去',

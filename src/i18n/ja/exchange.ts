@@ -3,7 +3,7 @@ import type { exchange as english } from '../en/exchange';
 export const exchange: typeof english = {
   beta: 'ベータ',
   open: '開く',
-  headline: '友だちと交換しよう',
+  headline: '友だちと交換',
   sendsDetails: '名前・お店・メモも一緒に送ります。',
   sendsNameOnly: '名前だけを付けてコピーを送ります。',
   includeDetails: 'お店とメモも送る',

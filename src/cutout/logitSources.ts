@@ -6,7 +6,10 @@ import type { LogitMap } from './logitMap';
 import { readResizedRegion } from './pixels';
 
 /** The side of the square that the bundled model takes and returns. */
-const MODEL_INPUT_SIZE_PX = 192;
+const MODEL_INPUT_SIZE_PX = 224;
+
+/** The model's logit at which a sticker begins. Below it lie shadows and logos that touch one. */
+const MODEL_THRESHOLD_LOGIT = 0.5;
 
 /** The logit of a white pixel in a platform mask; black is its negative. */
 const PLATFORM_MASK_LOGIT = 8;
@@ -32,7 +35,11 @@ function toPlanarRgb(rgba: Uint8Array): Float32Array {
 export function createModelSource(model: SegmentationModel, photoImage: SkImage): LogitSource {
   return async (region) => {
     const input = toPlanarRgb(readResizedRegion(photoImage, region, MODEL_INPUT_SIZE_PX));
-    return createLogitMap(region, await model.computeLogits(input, MODEL_INPUT_SIZE_PX));
+    const logits = await model.computeLogits(input, MODEL_INPUT_SIZE_PX);
+    return createLogitMap(
+      region,
+      logits.map((logit) => logit - MODEL_THRESHOLD_LOGIT),
+    );
   };
 }
 

@@ -1,3 +1,5 @@
+import { meanBy } from 'es-toolkit';
+
 import type { Contour, Point } from '../domain/placementGeometry';
 import { createLogitSampler, type LogitMap } from './logitMap';
 import type { PixelRegion } from './pixels';
@@ -28,17 +30,37 @@ function createProfile(sampleCount: number): Profile {
   };
 }
 
+/** Stores a colour whose channels are in 256ths of a level. */
+function storeColor(profile: Profile, index: number, red: number, green: number, blue: number) {
+  profile.luma[index] = (red + green + blue) * LUMA_SCALE;
+  profile.redGreen[index] = (red - green) * RED_GREEN_SCALE;
+  profile.yellowBlue[index] = (red + green - 2 * blue) * YELLOW_BLUE_SCALE;
+}
+
+/** Returns the mean red, green and blue of the corners, where a sticker is least likely to be. */
+function getCornerColor({ region, rgba }: PixelRegion): number[] {
+  const [lastColumn, lastRow] = [region.width - 1, region.height - 1];
+  const corners = [0, lastColumn, lastRow * region.width, lastRow * region.width + lastColumn];
+  return [0, 1, 2].map((channel) => 256 * meanBy(corners, (pixel) => rgba[4 * pixel + channel]));
+}
+
 /**
  * Returns a function that stores the bilinearly interpolated colour at (x, y) in a profile. It
  * uses fixed-point numbers with 8 fractional bits, which interpreters handle faster than floats.
  */
-function createColorSampler({ region, rgba }: PixelRegion) {
+function createColorSampler(pixels: PixelRegion) {
+  const { region, rgba } = pixels;
+  const [surfaceRed, surfaceGreen, surfaceBlue] = getCornerColor(pixels);
   const [left, top] = [region.x + 0.5, region.y + 0.5];
   const [maxColumn, maxRow] = [(region.width - 1) * 256 - 1, (region.height - 1) * 256 - 1];
   const rowBytes = region.width * 4;
   return (x: number, y: number, profile: Profile, index: number) => {
     let column = ((x - left) * 256) | 0;
     let row = ((y - top) * 256) | 0;
+    // The surface continues past the frame, so a border that touches the frame has an edge there.
+    if (column < -256 || row < -256 || column > maxColumn + 256 || row > maxRow + 256) {
+      return storeColor(profile, index, surfaceRed, surfaceGreen, surfaceBlue);
+    }
     column = column < 0 ? 0 : column > maxColumn ? maxColumn : column;
     row = row < 0 ? 0 : row > maxRow ? maxRow : row;
     const upper = (row >> 8) * rowBytes + (column >> 8) * 4;
@@ -63,9 +85,7 @@ function createColorSampler({ region, rgba }: PixelRegion) {
       upperRight * rgba[upper + 6] +
       lowerLeft * rgba[lower + 2] +
       lowerRight * rgba[lower + 6];
-    profile.luma[index] = (red + green + blue) * LUMA_SCALE;
-    profile.redGreen[index] = (red - green) * RED_GREEN_SCALE;
-    profile.yellowBlue[index] = (red + green - 2 * blue) * YELLOW_BLUE_SCALE;
+    storeColor(profile, index, red, green, blue);
   };
 }
 

@@ -15,7 +15,7 @@ const SURFACE_SHARE = 0.25;
 const MAX_SURFACE_LOGIT = -1;
 /** The weight of a sample that lies on a subject, as it does across a narrow gap. */
 const SUBJECT_SAMPLE_WEIGHT = 0.01;
-const WINDOW_RADIUS = 6;
+const WINDOW_RADIUS_PROFILES = 6;
 const MOMENT_COUNT = 7;
 
 /** Returns the weighted sums that `toStatistics` reads, in the same order. */
@@ -62,7 +62,7 @@ export function estimateSurfaces(
   );
   return moments.map((_, profileIndex) => {
     const sums = new Array<number>(MOMENT_COUNT).fill(0);
-    for (let offset = -WINDOW_RADIUS; offset <= WINDOW_RADIUS; offset++) {
+    for (let offset = -WINDOW_RADIUS_PROFILES; offset <= WINDOW_RADIUS_PROFILES; offset++) {
       const neighbor = moments[(profileIndex + offset + moments.length) % moments.length];
       for (let index = 0; index < MOMENT_COUNT; index++) sums[index] += neighbor[index];
     }

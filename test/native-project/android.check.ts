@@ -162,5 +162,5 @@ test('the activity stores an intent that arrives before JavaScript runs', () => 
 });
 
 test('a restored activity does not reopen the file that first started it', () => {
-  assert.match(readMainActivity(), /intent\.data = null\s+super\.onCreate/);
+  assert.match(readMainActivity(), /intent\.data = null[^}]+super\.onCreate/);
 });

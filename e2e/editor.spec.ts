@@ -143,7 +143,7 @@ test.describe('with Reduce Motion', () => {
 
     await app.pressButton('Background');
 
-    await expect(page.getByRole('radio', { name: 'Stripes' })).toBeInViewport();
+    await expect(page.getByRole('radio', { name: 'Pattern' })).toBeInViewport();
   });
 });
 

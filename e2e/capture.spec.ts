@@ -95,3 +95,25 @@ test('a pinch in brush mode leaves the mask unchanged', async ({ app, page }) =>
 
   expect(await readCenterAlphas(page)).toEqual([255]);
 });
+
+test('a touch-up changes only its own sticker among four that are saved', async ({ app, page }) => {
+  await app.launchApp();
+  await app.pressButton('Capture a sticker');
+  await app.pickFiles('Choose from Photos', getSamplePath('photos/desk-multiple.jpg'));
+  await expect(page.getByText('5 stickers found')).toBeVisible();
+
+  const photo = page.getByTestId('cutout-picker');
+  const { width, height } = (await photo.boundingBox())!;
+  await photo.tap({ position: { x: 0.35 * width, y: 0.85 * height } });
+  await expect(page.getByRole('checkbox', { name: 'Sticker 5' })).not.toBeChecked();
+  await app.pressButton('Touch up sticker 2');
+  await touchCanvas(page, [[{ x: -60, y: 0 }], [{ x: -20, y: 0 }], [{ x: 60, y: 0 }]]);
+  await expect(app.getButton('Undo')).toBeEnabled();
+  await app.pressButton('Done');
+  await app.pressButton('Save 4 stickers');
+  await expect(page.getByText('4 stickers saved')).toBeVisible();
+  await app.pressButton('Done');
+
+  await expect(app.getButton(/^Untitled sticker/)).toHaveCount(4);
+  expect(await readCenterAlphas(page)).toEqual([255, 0, 255, 255]);
+});

@@ -52,6 +52,16 @@ test('an unselected sticker follows a drag', async ({ app, page }) => {
   expect(await isStickerDrawnAt(page, start)).toBe(false);
 });
 
+test('Back immediately after a drag keeps the edit', async ({ app, page }) => {
+  const editor = await openEditor(app);
+  const start = await editor.getPlacementCenter('Daisy');
+  await editor.performGesture([start], [offsetPoint(start, 75, -150)]);
+
+  await app.pressButton('Back');
+
+  await expectTransform(await EditorPage.openBoard(page, 'Spring'), { x: 70, y: 20 });
+});
+
 test('a cancelled drag returns the sticker', async ({ app, page }) => {
   const editor = await openEditor(app);
   const start = await editor.getPlacementCenter('Daisy');
@@ -114,15 +124,39 @@ test.describe('a handle', () => {
   });
 });
 
-test('after two fingers zoom the canvas, a sticker still follows a drag', async ({ app }) => {
-  const editor = await openEditor(app);
-  const center = await editor.getPlacementCenter('Daisy');
-  await editor.performGesture(getFingerPair(center, 0, 100), getFingerPair(center, 0, 200));
-  await expect(app.getButton('Zoom 200%, fit to screen')).toBeVisible();
+test.describe('after two fingers zoom the canvas', () => {
+  async function zoomCanvas(app: PreviewApp) {
+    const editor = await openEditor(app);
+    const center = await editor.getPlacementCenter('Daisy');
+    await editor.performGesture(getFingerPair(center, 0, 100), getFingerPair(center, 0, 200));
+    await expect(app.getButton('Zoom 200%, fit to screen')).toBeVisible();
+    return { editor, center };
+  }
 
-  await editor.performGesture([center], [offsetPoint(center, 75, 100)]);
+  test('a sticker follows a drag', async ({ app }) => {
+    const { editor, center } = await zoomCanvas(app);
 
-  await expectTransform(editor, { x: 60, y: 60 });
+    await editor.performGesture([center], [offsetPoint(center, 75, 100)]);
+
+    await expectTransform(editor, { x: 60, y: 60 });
+  });
+
+  test('a sticker follows a pinch and a rotation', async ({ app }) => {
+    const { editor, center } = await zoomCanvas(app);
+    await editor.tapPlacement('Daisy');
+
+    await editor.performGesture(getFingerPair(center, 60, 0), getFingerPair(center, 0, 30));
+
+    await expectTransform(editor, { x: 50, y: 50, scale: 50, rotation: 90 });
+  });
+
+  test('the zoom button fits the board again', async ({ app }) => {
+    await zoomCanvas(app);
+
+    await app.pressButton('Zoom 200%, fit to screen');
+
+    await expect(app.getButton('Zoom 100%, zoom in')).toBeVisible();
+  });
 });
 
 test.describe('with Reduce Motion', () => {

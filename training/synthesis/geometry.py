@@ -12,9 +12,8 @@ GRID_Y, GRID_X = np.mgrid[:SCENE_SIZE_PX, :SCENE_SIZE_PX].astype(np.float32)
 
 def rotate_grid(center: np.ndarray, angle_radians: float) -> tuple[FloatImage, FloatImage]:
     x, y = GRID_X - float(center[0]), GRID_Y - float(center[1])
-    return x * math.cos(angle_radians) + y * math.sin(angle_radians), y * math.cos(
-        angle_radians
-    ) - x * math.sin(angle_radians)
+    cosine, sine = math.cos(angle_radians), math.sin(angle_radians)
+    return x * cosine + y * sine, y * cosine - x * sine
 
 
 def compute_box_depth(

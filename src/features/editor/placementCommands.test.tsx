@@ -40,6 +40,16 @@ describe.each([
   });
 });
 
+test('a sticker keeps its z when the one that it passed is deleted', async () => {
+  const { readPlacements } = await renderEditor(FOX_ABOVE_DAISY);
+  await performAccessibilityAction('Daisy', 'bringForward');
+
+  await performAccessibilityAction('Fox', 'delete');
+
+  await screen.findByText('Saved');
+  expect(await readPlacements()).toMatchObject([{ id: 'daisy', z: 1 }]);
+});
+
 test('Lock on the toolbar locks the selected sticker', async () => {
   await renderEditor();
   await performAccessibilityAction('Daisy', 'activate');

@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { intersection, range } from 'es-toolkit';
 
-import { enterText, openLibrary } from '../../../test/libraryHelpers';
+import { enterText, listCellLabels, openLibrary } from '../../../test/libraryHelpers';
 import { pressAndroidBack, pressButton, pressControl } from '../../../test/renderApp';
 import { listDocumentPaths, readPersistentState } from '../../../test/storageHelpers';
 import { injectWriteFault } from '../../../test/writeFaults';
@@ -153,6 +153,12 @@ describe('bulk delete', () => {
     await screen.findByText('2 stickers deleted');
     return { ...app, oldSnapshotPaths, snapshotPaths: await listSnapshotPaths() };
   }
+
+  test('removes the cells', async () => {
+    await deleteFoxAndOwl();
+
+    expect(listCellLabels()).toEqual(['Cake']);
+  });
 
   test('removes the placements', async () => {
     const app = await deleteFoxAndOwl();

@@ -157,6 +157,21 @@ describe('platform mask', () => {
     expect(getMaxDiscErrorPx(subject)).toBeLessThan(0.5);
   });
 
+  test('is moved onto a white border that touches the frame', async () => {
+    const photo = buildImage(600, 600, '#B07A3A', (canvas) => {
+      canvas.drawCircle(300, 300, 302, createPaint('white'));
+      canvas.drawCircle(300, 300, 293, createPaint('black'));
+    });
+    const mask = buildImage(600, 600, 'black', (canvas) =>
+      canvas.drawCircle(300, 300, 296, createPaint('white')),
+    );
+    const services = await createServicesWithMask(mask);
+
+    const [subject] = getSubjects(await segmentSubjects(services, toPhoto(photo)));
+
+    expect(isPointInSubject(subject, { x: 300, y: 3 })).toBe(true);
+  });
+
   test('is deleted after use', async () => {
     const services = await createServicesWithMask(buildDisc('black'));
 
@@ -292,19 +307,4 @@ describe('transparent PNG', () => {
 
     expect(await segmentSubjects(createServices(), photo)).toEqual({ status: 'noSubject' });
   });
-});
-
-test('a white border that touches the frame is kept', async () => {
-  const photo = buildImage(600, 600, '#B07A3A', (canvas) => {
-    canvas.drawCircle(300, 300, 302, createPaint('white'));
-    canvas.drawCircle(300, 300, 293, createPaint('black'));
-  });
-  const mask = buildImage(600, 600, 'black', (canvas) =>
-    canvas.drawCircle(300, 300, 296, createPaint('white')),
-  );
-  const services = await createServicesWithMask(mask);
-
-  const [subject] = getSubjects(await segmentSubjects(services, toPhoto(photo)));
-
-  expect(isPointInSubject(subject, { x: 300, y: 3 })).toBe(true);
 });

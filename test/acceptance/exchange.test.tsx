@@ -150,7 +150,7 @@ test('the import stops at the free limit and continues after a purchase', async 
   await pressButton('Add 1');
   await screen.findByText('Your free library is full');
   expect(await readImportedNames(storage)).toEqual(['Gift 1']);
-  await pressButton('Get Pro to keep all 2');
+  await pressButton('Get Pro to keep both');
   await pressButton('Subscribe');
   await pressButton('Add 2 to my library');
 

@@ -39,7 +39,11 @@ export function ImportFooter(props: ImportFooterProps) {
             />
           )}
           <Button
-            label={t('exchange.getPro', { count: acceptedCount })}
+            label={
+              acceptedCount === 2
+                ? t('exchange.getProForBoth')
+                : t('exchange.getPro', { count: acceptedCount })
+            }
             onPress={() => navigation.navigate('Paywall', { reason: 'stickerLimit' })}
           />
         </ButtonRow>

@@ -31,6 +31,7 @@ export const exchange = {
   addNone: 'Add to my library',
   getPro_one: 'Get Pro to keep it',
   getPro_other: 'Get Pro to keep all {{count}}',
+  getProForBoth: 'Get Pro to keep both',
   added_one: '{{count}} sticker added',
   added_other: '{{count}} stickers added',
   failure: {

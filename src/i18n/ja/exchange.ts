@@ -33,6 +33,7 @@ export const exchange: typeof english = {
   addNone: 'ライブラリに追加',
   getPro_one: 'Proで追加',
   getPro_other: 'Proで全{{count}}枚を追加',
+  getProForBoth: 'Proで2枚とも追加',
   added_one: '{{count}}枚追加しました',
   added_other: '{{count}}枚追加しました',
   failure: {

@@ -5,18 +5,15 @@ from pathlib import Path
 
 import torch
 
-from model import StickerNetwork
-
-# Equal to MODEL_INPUT_SIZE_PX in the app.
-EXPORT_SIZE_PX = 224
+from model import INPUT_SIZE_PX, StickerNetwork
 
 
-def export_onnx(checkpoint_path: Path, output_path: Path, input_size: int = EXPORT_SIZE_PX) -> None:
+def export_onnx(checkpoint_path: Path, output_path: Path) -> None:
     network = StickerNetwork()
     network.load_state_dict(torch.load(checkpoint_path))
     torch.onnx.export(
         network.eval(),
-        (torch.zeros(1, 3, input_size, input_size),),
+        (torch.zeros(1, 3, INPUT_SIZE_PX, INPUT_SIZE_PX),),
         output_path,
         input_names=["image"],
         output_names=["logits"],
@@ -29,5 +26,4 @@ if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("checkpoint_path", type=Path)
     parser.add_argument("output_path", type=Path)
-    parser.add_argument("--input-size", type=int, default=EXPORT_SIZE_PX, help="a multiple of 32")
     export_onnx(**vars(parser.parse_args()))

@@ -1,11 +1,11 @@
 """Muon for the convolution kernels and AdamW for the other parameters."""
 
 import torch
-from torch import Tensor, nn
+from torch import nn
 
 WEIGHT_DECAY = 0.05
 MAX_GRADIENT_NORM = 2
-WARMUP_STEP_COUNT = 40
+WARMUP_STEP_COUNT = 100
 DECAY_SHARE = 0.7
 
 
@@ -18,11 +18,11 @@ def compute_learning_rate(peak_learning_rate: float, step_count: int, progress: 
 class Muon:
     """Momentum with orthogonalised updates, scaled to share AdamW's learning rate."""
 
-    def __init__(self, parameters: list[nn.Parameter], learning_rate: Tensor) -> None:
-        self.parameters, self.learning_rate = parameters, learning_rate
+    def __init__(self, parameters: list[nn.Parameter]) -> None:
+        self.parameters = parameters
         self.momenta = [torch.zeros_like(parameter) for parameter in parameters]
 
-    def step(self) -> None:
+    def step(self, learning_rate: float) -> None:
         for parameter, momentum in zip(self.parameters, self.momenta, strict=True):
             momentum.lerp_(parameter.grad, 0.05)
             matrix = parameter.grad.lerp(momentum, 0.95).flatten(1)
@@ -34,25 +34,23 @@ class Muon:
                 matrix = torch.addmm(matrix, polynomial, matrix, beta=3.4445)
             update = (matrix.T if is_tall else matrix).reshape(parameter.shape)
             update = update * 0.2 * max(matrix.shape) ** 0.5 + WEIGHT_DECAY * parameter
-            parameter.sub_(self.learning_rate * update)
+            parameter.sub_(update, alpha=learning_rate)
 
 
 class Optimizer:
     def __init__(self, network: nn.Module) -> None:
         self.parameters = list(network.parameters())
-        # Both optimizers read this tensor, so one assignment updates them together.
-        self.learning_rate = torch.tensor(0.0)
         kernels: list[nn.Parameter] = []
         other_parameters: list[nn.Parameter] = []
         for parameter in self.parameters:
             is_kernel = parameter.ndim == 4 and min(parameter.shape[:2]) >= 16
             (kernels if is_kernel else other_parameters).append(parameter)
-        self.muon = Muon(kernels, self.learning_rate)
-        self.adam = torch.optim.AdamW(other_parameters, self.learning_rate, weight_decay=0)
+        self.muon = Muon(kernels)
+        self.adam = torch.optim.AdamW(other_parameters, weight_decay=0)
 
     def apply_gradients(self, learning_rate: float) -> None:
-        self.learning_rate.fill_(learning_rate)
-        nn.utils.clip_grad_norm_(self.parameters, MAX_GRADIENT_NORM, error_if_nonfinite=True)
+        nn.utils.clip_grad_norm_(self.parameters, MAX_GRADIENT_NORM)
         with torch.no_grad():
-            self.muon.step()
+            self.muon.step(learning_rate)
+        self.adam.param_groups[0]["lr"] = learning_rate
         self.adam.step()

@@ -1,98 +1,82 @@
-"""Train the sticker network for a fixed duration, saving checkpoints and ONNX models.
+"""Train the sticker network for a fixed duration, saving checkpoints."""
 
-Each replica is a single-threaded process. Replicas synchronise between steps, whereas threads
-would synchronise in every operator and stall on a busy machine.
-"""
-
-from __future__ import annotations  # Queue is generic only to the type checker.
-
-import tempfile
 import time
-from multiprocessing.queues import Queue
+from contextlib import closing
 from pathlib import Path
-from statistics import fmean
 
-import cv2
 import torch
-from torch import distributed, multiprocessing
+from torch import Tensor
 
-from batches import BatchSampler, produce_samples
-from export import export_onnx
-from optimizer import compute_learning_rate
+from batches import BatchSampler
+from loss import compute_loss
+from model import StickerNetwork
+from optimizer import Optimizer, compute_learning_rate
 from options import TrainingOptions, parse_options
-from replica import Replica, average_across_processes
-from synthesis.composition import Sample
 
-LOG_INTERVAL_STEPS = 25
-QUEUE_CAPACITY = 64
+LOG_INTERVAL_STEPS = 200
 
 
-def save_model(replica: Replica, output_directory: Path, suffix: str) -> None:
-    checkpoint_path = output_directory / f"checkpoint{suffix}.pt"
-    replica.save_ema_checkpoint(checkpoint_path)
-    export_onnx(checkpoint_path, output_directory / f"sticker{suffix}.onnx")
+def save_checkpoint(network: StickerNetwork, path: Path) -> None:
+    state = {name: tensor.cpu().contiguous() for name, tensor in network.state_dict().items()}
+    if not all(tensor.isfinite().all() for tensor in state.values()):
+        raise FloatingPointError(f"{path.name} not saved: the weights are not finite")
+    torch.save(state, path)
 
 
-def run_training_loop(replica: Replica, sampler: BatchSampler, options: TrainingOptions) -> None:
-    is_primary = distributed.get_rank() == 0
-    start_time, elapsed_seconds, next_save_seconds = time.monotonic(), 0.0, 0.0
-    losses: list[float] = []
-    while (progress := elapsed_seconds / options.duration_seconds) < 1:
-        input_size = options.input_sizes[int(progress * len(options.input_sizes))]
-        learning_rate = compute_learning_rate(options.learning_rate, len(losses), progress)
-        images, masks = sampler.sample_batch(input_size)
-        loss = replica.train_batch(images, masks, learning_rate)
-
-        # Every replica must see the same elapsed_seconds to stop after the same step.
-        measurements = torch.tensor([loss, time.monotonic() - start_time, time.process_time()])
-        average_across_processes([measurements])
-        mean_loss, elapsed_seconds, mean_cpu_seconds = measurements.tolist()
-        losses.append(mean_loss)
-
-        is_last_step = elapsed_seconds >= options.duration_seconds
-        if is_primary and (len(losses) % LOG_INTERVAL_STEPS == 0 or is_last_step):
-            print(
-                f"step={len(losses)} seconds={elapsed_seconds:.0f} "
-                f"cpu_seconds={mean_cpu_seconds * options.process_count:.0f} "
-                f"sample_count={len(losses) * options.batch_size * options.process_count} "
-                f"input_size={input_size} learning_rate={learning_rate:.2e} "
-                f"loss={fmean(losses[-LOG_INTERVAL_STEPS:]):.4f}",
-                flush=True,
-            )
-        if is_primary and elapsed_seconds >= next_save_seconds:
-            save_model(replica, options.output_directory, f"-{elapsed_seconds:05.0f}s")
-            next_save_seconds += options.save_interval_seconds
-    if is_primary:
-        save_model(replica, options.output_directory, "")
+def compute_gradients(network: StickerNetwork, images: Tensor, masks: Tensor) -> Tensor:
+    """Set the gradients of network for one batch and return its loss."""
+    with torch.autocast("cuda", torch.bfloat16, enabled=images.is_cuda):
+        logits = network(images.contiguous(memory_format=torch.channels_last))
+    loss = compute_loss(logits.float(), masks)
+    network.zero_grad()
+    loss.backward()
+    return loss.detach()
 
 
-def run_replica(
-    rank: int, options: TrainingOptions, queues: list[Queue[Sample]], store_path: Path
+def run_training_loop(
+    network: StickerNetwork, sampler: BatchSampler, options: TrainingOptions
 ) -> None:
-    distributed.init_process_group(
-        "gloo", store_path.as_uri(), rank=rank, world_size=options.process_count
-    )
-    torch.set_num_threads(1)
-    cv2.setNumThreads(1)
-    torch.set_flush_denormal(True)
-    torch.manual_seed(options.seed)  # Replicas start from equal weights.
-    replica = Replica(options.initial_checkpoint, options.ema_decay)
-    torch.manual_seed(options.seed + rank)  # Their camera effects differ.
-    sampler = BatchSampler(queues[rank], options.batch_size, options.seed + rank)
-    run_training_loop(replica, sampler, options)
-    distributed.destroy_process_group()
+    optimizer = Optimizer(network)
+    start_time, next_save_seconds = time.monotonic(), options.save_interval_seconds
+    # Losses stay on the device until they are logged, since reading one waits for the GPU.
+    losses: list[Tensor] = []
+
+    def log_progress() -> None:
+        print(
+            f"step={len(losses)} seconds={time.monotonic() - start_time:.0f} "
+            f"sample_count={len(losses) * options.batch_size} scene_count={sampler.scene_count} "
+            f"loss={torch.stack(losses[-LOG_INTERVAL_STEPS:]).mean():.4f}",
+            flush=True,
+        )
+
+    while (elapsed_seconds := time.monotonic() - start_time) < options.duration_seconds:
+        progress = elapsed_seconds / options.duration_seconds
+        learning_rate = compute_learning_rate(options.learning_rate, len(losses), progress)
+        losses.append(compute_gradients(network, *sampler.sample_batch()))
+        optimizer.apply_gradients(learning_rate)
+        if len(losses) % LOG_INTERVAL_STEPS == 0:
+            log_progress()
+        if elapsed_seconds >= next_save_seconds:
+            path = options.output_directory / f"checkpoint-{elapsed_seconds:05.0f}s.pt"
+            save_checkpoint(network, path)
+            next_save_seconds += options.save_interval_seconds
+    log_progress()
+    save_checkpoint(network, options.output_directory / "checkpoint.pt")
 
 
 def main() -> None:
     options = parse_options()
     options.output_directory.mkdir(parents=True, exist_ok=True)
-    context = multiprocessing.get_context("spawn")
-    queues = [context.Queue(QUEUE_CAPACITY) for _ in range(options.process_count)]
-    worker_arguments = (options.assets, options.seed, queues)
-    context.Process(target=produce_samples, args=worker_arguments, daemon=True).start()
-    with tempfile.TemporaryDirectory() as store_directory:
-        replica_arguments = (options, queues, Path(store_directory) / "store")
-        multiprocessing.spawn(run_replica, replica_arguments, options.process_count)
+    torch.manual_seed(options.seed)
+    torch.set_flush_denormal(True)
+    torch.backends.cudnn.benchmark = True
+    torch.set_float32_matmul_precision("high")
+    network = StickerNetwork()
+    if options.initial_checkpoint:
+        network.load_state_dict(torch.load(options.initial_checkpoint))
+    with closing(BatchSampler(options)) as sampler:
+        network.to(options.device, memory_format=torch.channels_last)
+        run_training_loop(network, sampler, options)
 
 
 if __name__ == "__main__":

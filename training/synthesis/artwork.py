@@ -11,7 +11,7 @@ from PIL import Image, ImageDraw, ImageFont
 
 from .assets import Assets, decode_image
 from .images import FloatImage, Mask, blend_images, create_solid_image, scale_brightness
-from .sampling import sample_boolean, sample_ink_color
+from .sampling import sample_boolean, sample_ink_color, sample_pastel
 from .surfaces import (
     create_pattern_surface,
     create_stone_surface,
@@ -41,10 +41,30 @@ def render_text(assets: Assets, line_count: int) -> Mask:
 
 
 def create_text_layer(assets: Assets, line_count: int) -> np.ndarray:
-    coverage = render_text(assets, line_count)
-    layer = np.empty((*coverage.shape, 4), np.uint8)
-    layer[..., :3], layer[..., 3] = sample_ink_color() * 255, coverage
-    return layer
+    """Return lettering, sometimes with an outline in a second colour."""
+    outline_px = choice([0, 0, 0, randint(2, 6)])
+    coverage = np.pad(render_text(assets, line_count), outline_px)
+    color = create_solid_image(sample_ink_color(), coverage.shape)
+    if outline_px:
+        color = blend_images(color, sample_ink_color(), 1 - coverage / 255)
+        kernel = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (2 * outline_px + 1,) * 2)
+        coverage = cv2.dilate(coverage, kernel)
+    return cv2.merge([cv2.convertScaleAbs(color, alpha=255), coverage])
+
+
+def create_banner_layer(assets: Assets, width: float, height: float) -> np.ndarray:
+    """Return large lettering that is stretched to fill a width x height box."""
+    text = create_text_layer(assets, choice([1, 1, 2, 3]))
+    if height > width:
+        text = cv2.rotate(text, cv2.ROTATE_90_CLOCKWISE)
+    return cv2.resize(text, (int(width), int(height)))
+
+
+def replace_with_pastel(icon: np.ndarray) -> None:
+    """Make one of the colours of the RGBA icon pale, in place."""
+    colors = icon[..., :3]
+    replaced_color = choice(colors[icon[..., 3] == icon[..., 3].max()]).astype(np.int16)
+    colors[np.abs(colors - replaced_color).max(2) < 45] = sample_pastel() * 255
 
 
 def create_icon_layer(assets: Assets) -> np.ndarray:
@@ -57,6 +77,8 @@ def create_icon_layer(assets: Assets) -> np.ndarray:
         icon[..., 3] = cv2.dilate(edges, np.ones((randint(2, 5),) * 2))
     elif sample_boolean(0.4):
         icon[..., :3] = icon[..., np.random.permutation(3)]
+    if sample_boolean(0.15):
+        replace_with_pastel(icon)
     return icon
 
 
@@ -82,12 +104,15 @@ def draw_layer(
 def create_artwork(assets: Assets, width: float, height: float) -> FloatImage:
     """Return premultiplied RGBA artwork centred in a width x height box."""
     canvas = np.zeros((STICKER_SIZE_PX, STICKER_SIZE_PX, 4), np.float32)
-    layouts = ["icon", "text", "captioned", "horizontal", "collage"]
-    match random.choices(layouts, [46, 17, 17, 8, 12])[0]:
+    layouts = ["icon", "text", "banner", "captioned", "horizontal", "collage"]
+    match random.choices(layouts, [40, 13, 9, 17, 8, 13])[0]:
         case "icon":
             draw_layer(canvas, create_icon_layer(assets), (width, height))
         case "text":
             draw_layer(canvas, create_text_layer(assets, randint(1, 4)), (width, height))
+        case "banner":
+            size = (width, min(height, width * uniform(0.3, 1.2)))
+            draw_layer(canvas, create_banner_layer(assets, *size), size)
         case "captioned":
             icon_size, text_size = (width, height * 0.7), (width, height * 0.3)
             draw_layer(canvas, create_icon_layer(assets), icon_size, (0, -height * 0.15))

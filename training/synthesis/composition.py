@@ -12,14 +12,16 @@ import numpy as np
 from numpy.typing import NDArray
 
 from .assets import Assets
-from .distractors import draw_distractors, draw_hand
+from .distractors import draw_distractors, draw_hand, draw_table_edge
+from .groups import create_cluster, create_pile
 from .images import FloatImage, create_solid_image
 from .layouts import (
     draw_close_up,
+    draw_collage,
     draw_crop,
+    draw_neighbors,
     draw_random_layout,
     draw_single_sticker,
-    draw_sticker_sheet,
     draw_stickers,
 )
 from .sampling import (
@@ -32,15 +34,23 @@ from .sampling import (
     sample_surface_color,
     sample_white,
 )
-from .scene import Scene
+from .scene import MEAN_STICKER_GAIN, Scene
+from .sheets import create_sheet_designs, draw_sticker_sheet, sample_paper_color
 from .slabs import draw_laptop, draw_slab, draw_slab_corner
-from .stickers import compute_border_color, create_bordered_sticker, create_sticker
+from .stickers import (
+    compute_border_color,
+    create_bordered_sticker,
+    create_dark_sticker,
+    create_sticker,
+)
 from .surfaces import (
     create_fabric_surface,
     create_plain_surface,
     create_surface,
     create_tinted_texture_surface,
 )
+
+NEW_STICKER_PROBABILITY = 0.5
 
 
 @dataclass(frozen=True)
@@ -82,8 +92,7 @@ def compose_general_scene(assets: Assets, recent_stickers: list[FloatImage]) -> 
 def compose_low_contrast_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Scene:
     """A white border on a white surface, or a black border on a black surface."""
     sticker = create_bordered_sticker(assets, choice([sample_white, sample_black])(), 0.25)
-    # 0.955 is the mean gain that Scene.draw_sticker applies to the sticker.
-    color = compute_border_color(sticker) * 0.955
+    color = compute_border_color(sticker) * MEAN_STICKER_GAIN
     color += choice([-1, -1, 1]) * uniform(0.005, 0.08) + np.random.normal(0, 0.008, 3)
     create_base = choice(
         [create_plain_surface] * 2 + [create_tinted_texture_surface, create_fabric_surface]
@@ -102,7 +111,8 @@ def compose_pale_group_scene(assets: Assets, recent_stickers: list[FloatImage]) 
     candidates = random.choices(recent_stickers, k=14)
     candidates.sort(key=lambda sticker: -compute_border_color(sticker).min())
     white_sticker = create_bordered_sticker(assets, sample_white(), 0.7)
-    draw_stickers(scene, [white_sticker, *candidates[: randint(0, 9)]])
+    stickers = [white_sticker, *candidates[: randint(0, 9)]]
+    choice([draw_stickers, draw_stickers, draw_collage])(scene, stickers)
     return scene
 
 
@@ -110,7 +120,19 @@ def compose_tight_crop_scene(assets: Assets, recent_stickers: list[FloatImage]) 
     """A sticker whose border touches or nearly touches the frame."""
     scene = Scene(assets, create_surface(assets))
     sticker = create_bordered_sticker(assets, sample_border_color(), 0.75)
-    draw_close_up(scene, sticker, uniform(0.84, 1.02))
+    draw_close_up(scene, sticker, uniform(0.84, 1.02), sample_log_uniform(0.3, 5))
+    return scene
+
+
+def compose_hard_shadow_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Scene:
+    """A raised sticker whose shadow can be as dark as its print."""
+    scene = Scene(assets, create_surface(assets) ** 0.7)
+    scene.has_hard_light = True
+    sticker = create_dark_sticker(assets) if sample_boolean(0.65) else recent_stickers[-1]
+    if sample_boolean(0.6):
+        draw_close_up(scene, sticker, uniform(0.75, 1), uniform(2, 5))
+    else:
+        draw_crop(scene, sticker, uniform(2, 5))
     return scene
 
 
@@ -121,14 +143,38 @@ def compose_laptop_scene(assets: Assets, recent_stickers: list[FloatImage]) -> S
         draw_laptop(scene, random.choices(recent_stickers, k=randint(1, 7)))
     else:
         draw_slab_corner(scene)
-        draw_crop(scene, recent_stickers[-1], [])
+        draw_crop(scene, recent_stickers[-1], 0.3)
     return scene
 
 
 def compose_sheet_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Scene:
-    scene = Scene(assets, create_surface(assets))
+    """A sticker sheet, as a whole photo or as the second pass's crop."""
+    paper_color, is_crop = sample_paper_color(), sample_boolean(0.5)
+    designs = create_sheet_designs(assets, paper_color, recent_stickers)
+    surface = create_plain_surface(assets, paper_color) if is_crop else create_surface(assets)
+    scene = Scene(assets, surface)
+    # The stickers are printed on the paper and level with it.
+    scene.has_hard_light, scene.max_gain_deviation = False, 0.01
+    if is_crop:
+        if sample_boolean(0.3):
+            draw_table_edge(scene)
+        draw_crop(scene, choice(designs), 0.2)
+        draw_neighbors(scene, random.choices(designs, k=randint(2, 7)), 0.2)
+    else:
+        draw_distractors(scene)
+        draw_sticker_sheet(scene, paper_color, designs)
+    return scene
+
+
+def compose_collage_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Scene:
+    """A case, lid or board that is covered with overlapping stickers."""
+    is_plain = sample_boolean(0.6)
+    color = sample_surface_color()
+    scene = Scene(
+        assets, create_plain_surface(assets, color) if is_plain else create_surface(assets)
+    )
     draw_distractors(scene)
-    draw_sticker_sheet(scene, recent_stickers)
+    draw_collage(scene, random.choices(recent_stickers, k=randint(5, 24)))
     return scene
 
 
@@ -146,21 +192,40 @@ def compose_flat_scene(assets: Assets, recent_stickers: list[FloatImage]) -> Sce
     return scene
 
 
+def append_group(assets: Assets, stickers: list[FloatImage]) -> list[FloatImage]:
+    """Return stickers, sometimes followed by a pile or a cluster. A scene features the last one."""
+    match random.choices(["pile", "bordered_pile", "cluster", "none"], [6, 5, 9, 80])[0]:
+        case "pile":
+            return [*stickers, create_pile(assets, stickers[-1])]
+        case "bordered_pile":
+            design = create_bordered_sticker(assets, sample_border_color(), 0.8)
+            return [*stickers, create_pile(assets, design)]
+        case "cluster":
+            return [*stickers, create_cluster(assets, stickers)]
+        case _:
+            return stickers
+
+
 def generate_samples(assets: Assets) -> Iterator[Sample]:
     """Yield samples without end. Recent stickers are reused to save CPU time."""
     recent_stickers: deque[FloatImage] = deque(maxlen=100)
     shares = {
-        compose_general_scene: 52,
-        compose_low_contrast_scene: 14,
-        compose_laptop_scene: 12,
+        compose_general_scene: 41,
+        compose_low_contrast_scene: 12,
+        compose_laptop_scene: 11,
         compose_pale_group_scene: 8,
-        compose_tight_crop_scene: 6,
-        compose_sheet_scene: 5,
+        compose_hard_shadow_scene: 7,
+        compose_tight_crop_scene: 5,
+        compose_sheet_scene: 7,
+        compose_collage_scene: 6,
         compose_flat_scene: 3,
     }
     while True:
         (compose_scene,) = random.choices(list(shares), list(shares.values()))
-        recent_stickers.append(create_sticker(assets))
-        scene = compose_scene(assets, list(recent_stickers))
+        if not recent_stickers or sample_boolean(NEW_STICKER_PROBABILITY):
+            recent_stickers.append(create_sticker(assets))
+        else:
+            recent_stickers.rotate(-1)
+        scene = compose_scene(assets, append_group(assets, list(recent_stickers)))
         pixels = cv2.convertScaleAbs(cv2.merge([scene.image, scene.mask]).clip(0), alpha=255)
         yield Sample(pixels, scene.is_photographed)

@@ -13,6 +13,7 @@ from .images import blend_images, blur_image, create_solid_image, scale_brightne
 from .sampling import (
     sample_black,
     sample_boolean,
+    sample_direction,
     sample_hsv,
     sample_ink_color,
     sample_point,
@@ -80,15 +81,14 @@ def draw_hand(
 
 def draw_clutter(scene: Scene) -> None:
     """A pen, cable or shaded object such as a phone or cup at the frame edge."""
-    angle = uniform(0, 2 * math.pi)
-    direction = np.array([math.cos(angle), math.sin(angle)])
+    direction = sample_direction()
     kind = choice(["pen", "cable", "object", "object"])
     if kind == "pen":
         u, v = rotate_grid(sample_point(0) + direction * uniform(100, 200), uniform(0, 7))
         width = uniform(7, 22)
         depth = compute_box_depth(u, v, uniform(160, 380), width, width / 2)
     elif kind == "cable":
-        u, v = rotate_grid(sample_point(0.5), angle)
+        u, v = rotate_grid(sample_point(0.5), uniform(0, 7))
         depth = uniform(1, 5) - np.abs(v + np.sin(u / uniform(70, 200)) * uniform(0, 60))
     else:
         u, v = rotate_grid(sample_point(0) + direction * uniform(200, 270), uniform(0, 7))

@@ -7,14 +7,27 @@ from random import choice, gauss, randint, uniform
 import cv2
 import numpy as np
 
-from .geometry import compute_box_depth, compute_convex_hull, rotate_grid
+from .geometry import compute_convex_hull, compute_distance
 from .images import SCENE_SHAPE, SCENE_SIZE_PX, FloatImage, Mask
-from .sampling import sample_boolean, sample_hsv, sample_log_uniform, sample_point, sample_white
+from .sampling import sample_boolean, sample_direction, sample_log_uniform, sample_point
 from .scene import Scene
-from .surfaces import create_plain_surface
+
+MIN_PACKED_RADIUS_PX = 9
 
 
-def draw_close_up(scene: Scene, sticker: FloatImage, frame_share: float) -> None:
+def dilate_occupied(scene: Scene, kernel_size: int) -> Mask:
+    """Return the pixels that are covered by a sticker or are close to one."""
+    return cv2.dilate((scene.mask > 0.3).astype(np.uint8), np.ones((kernel_size,) * 2, np.uint8))
+
+
+def compute_overlap_share(sticker: FloatImage, transform: np.ndarray, occupied: Mask) -> float:
+    """Return the share of the transformed sticker, within the frame, that lies on occupied."""
+    alpha = (sticker[..., 3] > 0.5).astype(np.uint8)
+    coverage = cv2.warpAffine(alpha, transform, SCENE_SHAPE, flags=cv2.INTER_NEAREST)
+    return cv2.countNonZero(coverage & occupied) / max(1, cv2.countNonZero(coverage))
+
+
+def draw_close_up(scene: Scene, sticker: FloatImage, frame_share: float, elevation: float) -> None:
     """Draw one sticker that spans frame_share of the frame on both axes, as in a cropped photo."""
     size = np.array(sticker.shape[1::-1])
     scene.axis_scale = np.minimum(size.max() / size, 2) * np.random.uniform(0.92, 1, 2)
@@ -22,11 +35,11 @@ def draw_close_up(scene: Scene, sticker: FloatImage, frame_share: float) -> None
     if sticker[..., 3].mean() > 0.82:  # A rectangle would hide the whole surface.
         extent *= 0.88
     transform = scene.compute_transform(sticker, extent, sample_point(0.03), gauss(0, 4))
-    scene.draw_sticker(sticker, transform, sample_log_uniform(0.3, 5))
+    scene.draw_sticker(sticker, transform, elevation)
 
 
-def draw_crop(scene: Scene, sticker: FloatImage, neighbors: list[FloatImage]) -> None:
-    """Frame sticker as the second pass does: its box plus 20% of the long edge on each side."""
+def draw_crop(scene: Scene, sticker: FloatImage, elevation: float) -> None:
+    """Frame sticker for the second pass: 20% padding, which the camera's zoom then reduces."""
     angle_degrees = gauss(0, 15) if sample_boolean(0.7) else uniform(0, 360)
     rotation = cv2.getRotationMatrix2D((0, 0), angle_degrees, 1)[:, :2]
     outline = compute_convex_hull((sticker[..., 3] > 0.5).astype(np.uint8))[:, 0]
@@ -36,13 +49,6 @@ def draw_crop(scene: Scene, sticker: FloatImage, neighbors: list[FloatImage]) ->
     scale = SCENE_SIZE_PX * np.random.uniform(0.85, 1.02, 2) / (size + 0.4 * size.max())
     translation = sample_point(0.03) - scale * (minimum + maximum) / 2
     transform = np.c_[rotation * scale[:, None], translation]
-    elevation = sample_log_uniform(0.3, 4)
-    for neighbor in neighbors:
-        direction = uniform(0, 2 * math.pi)
-        offset = np.array([math.cos(direction), math.sin(direction)])
-        offset *= SCENE_SIZE_PX * uniform(0.68, 0.8) / np.abs(offset).max()
-        shifted = transform + np.c_[np.zeros((2, 2)), offset]
-        scene.draw_sticker(neighbor, shifted, elevation)
     scene.draw_sticker(sticker, transform, elevation)
 
 
@@ -54,17 +60,13 @@ def draw_stickers(scene: Scene, stickers: list[FloatImage]) -> None:
     if count == 1:
         base_extent = choice([uniform(45, 170), uniform(150, 330), uniform(220, 400)])
         base_extent *= scene.placement_radius / (SCENE_SIZE_PX * 0.46)
-    elif allow_overlap and sample_boolean(0.5):  # A dense collage.
-        base_extent *= 1.5
-        allow_cropping = True
     elif sample_boolean(0.25):
         base_extent = max(40, base_extent * 0.5)
-    gap_kernel = np.ones((choice([3, 5, 9]),) * 2, np.uint8)
+    gap_kernel_size = choice([3, 5, 9])
     elevation = sample_log_uniform(0.2, 4)
     for sticker in stickers:
         extent = base_extent * (uniform(0.7, 1.3) if count > 1 else 1)
-        occupied: Mask = cv2.dilate((scene.mask > 0.3).astype(np.uint8), gap_kernel)
-        alpha = sticker[..., 3].astype(np.uint8)
+        occupied = dilate_occupied(scene, gap_kernel_size)
         for attempt in range(14):
             extent *= 0.96 if attempt else 1
             margin = extent * scene.axis_scale * (0.15 if allow_cropping else 0.42)
@@ -72,39 +74,52 @@ def draw_stickers(scene: Scene, stickers: list[FloatImage]) -> None:
             center = scene.placement_center + np.random.uniform(-spread, spread)
             angle_degrees = gauss(0, 12) if sample_boolean(0.65) else uniform(0, 360)
             transform = scene.compute_transform(sticker, extent, center, angle_degrees)
-            coverage = cv2.warpAffine(alpha, transform, SCENE_SHAPE, flags=cv2.INTER_NEAREST)
-            overlap = cv2.countNonZero(coverage & occupied)
-            if overlap <= allow_overlap * 0.35 * cv2.countNonZero(coverage):
+            if compute_overlap_share(sticker, transform, occupied) <= allow_overlap * 0.35:
                 break
         else:
             continue
-        if count <= 3 and sample_boolean(0.1):  # A stack of identical stickers.
-            step, angle_step = np.random.normal(0, extent * 0.03, 2), gauss(0, 5)
-            for index in range(randint(1, 5), 0, -1):
-                pose = (center + step * index, angle_degrees + angle_step * index)
-                scene.draw_sticker(sticker, scene.compute_transform(sticker, extent, *pose), 1)
         scene.draw_sticker(sticker, transform, elevation * uniform(0.6, 1.4))
 
 
-def draw_sticker_sheet(scene: Scene, stickers: list[FloatImage]) -> None:
-    """A pale backing sheet with a grid of stickers. Only the stickers are foreground."""
-    center, angle = sample_point(0.06), gauss(0, 0.12)
-    column_count, row_count = randint(2, 4), randint(3, 5)
-    width, height = uniform(200, 340), uniform(270, 370)
-    u, v = rotate_grid(center, angle)
-    color = choice([sample_white(), sample_hsv((0, 1), (0.03, 0.3), (0.8, 0.98))])
-    depth = compute_box_depth(u, v, width, height, uniform(1, 14))
-    scene.draw_distractor(create_plain_surface(scene.assets, color), depth, uniform(0.5, 3))
-    cell_size = np.array([width / column_count, height / row_count]) * 0.92
-    scene.axis_scale = (cell_size / cell_size.max()).clip(0.6)
-    rotation = cv2.getRotationMatrix2D((0, 0), -math.degrees(angle), 1)[:, :2]
-    for column, row in np.ndindex(column_count, row_count):
-        cell = np.array([column - (column_count - 1) / 2, row - (row_count - 1) / 2])
-        position = center + rotation @ ((cell + np.random.uniform(-0.08, 0.08, 2)) * cell_size)
-        extent = (cell_size / scene.axis_scale).min() * uniform(0.65, 0.95)
-        sticker = choice(stickers)
-        transform = scene.compute_transform(sticker, extent, position, gauss(0, 10))
+def pack_stickers(
+    scene: Scene, stickers: list[FloatImage], is_available: np.ndarray, max_extent: float
+) -> None:
+    """Fit stickers closely into the free part of is_available, smaller as the space runs out."""
+    gap_px = uniform(1, 6)
+    for sticker in stickers:
+        clearance = compute_distance(is_available & (scene.mask < 0.3))
+        radius = min(max_extent * uniform(0.35, 0.5) + gap_px, float(clearance.max()))
+        if radius < MIN_PACKED_RADIUS_PX:
+            return
+        row, column = choice(np.argwhere((clearance >= radius) & (clearance < radius + 2)))
+        # The corners of a sticker that fills its box reach beyond the inscribed circle.
+        extent = 2 * (radius - gap_px / 2) * min(1.1, 1.45 - 0.7 * float(sticker[..., 3].mean()))
+        transform = scene.compute_transform(sticker, extent, np.array([column, row]), gauss(0, 15))
         scene.draw_sticker(sticker, transform, 0.2)
+
+
+def draw_neighbors(scene: Scene, neighbors: list[FloatImage], elevation: float) -> None:
+    """Draw neighbors close around the centred sticker of a crop, mostly cut by the frame."""
+    for neighbor in neighbors:
+        occupied = dilate_occupied(scene, 9)
+        extent, direction = uniform(90, 280), sample_direction()
+        angle_degrees = gauss(0, 20)
+        for distance in range(randint(150, 220), 380, 20):
+            center = sample_point(0) + direction * distance
+            transform = scene.compute_transform(neighbor, extent, center, angle_degrees)
+            if compute_overlap_share(neighbor, transform, occupied) == 0:
+                scene.draw_sticker(neighbor, transform, elevation)
+                break
+
+
+def draw_collage(scene: Scene, stickers: list[FloatImage]) -> None:
+    """Stick stickers over each other at any angle, until they cover much of the surface."""
+    spread, base_extent = uniform(0.25, 0.45), uniform(90, 170)
+    for sticker in stickers:
+        extent, center = base_extent * uniform(0.6, 1.4), sample_point(spread)
+        angle_degrees = gauss(0, 25) if sample_boolean(0.5) else uniform(0, 360)
+        transform = scene.compute_transform(sticker, extent, center, angle_degrees)
+        scene.draw_sticker(sticker, transform, uniform(0.2, 0.6))
 
 
 def draw_single_sticker(
@@ -112,9 +127,11 @@ def draw_single_sticker(
 ) -> None:
     match random.choices(["crop", "close_up", "photo"], [45, 15, 40])[0]:
         case "crop":
-            draw_crop(scene, sticker, random.choices(recent_stickers, k=choice([0] * 6 + [1, 2])))
+            elevation, neighbor_count = sample_log_uniform(0.3, 4), choice([0] * 6 + [1, 2, 5])
+            draw_crop(scene, sticker, elevation)
+            draw_neighbors(scene, random.choices(recent_stickers, k=neighbor_count), elevation)
         case "close_up":
-            draw_close_up(scene, sticker, uniform(0.62, 1.03))
+            draw_close_up(scene, sticker, uniform(0.62, 1.03), sample_log_uniform(0.3, 5))
         case _:
             draw_stickers(scene, [sticker])
 

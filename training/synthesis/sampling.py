@@ -25,6 +25,11 @@ def sample_point(spread: float) -> np.ndarray:
     return (0.5 + np.random.uniform(-spread, spread, 2)) * SCENE_SIZE_PX
 
 
+def sample_direction() -> np.ndarray:
+    angle_radians = uniform(0, 2 * math.pi)
+    return np.array([math.cos(angle_radians), math.sin(angle_radians)])
+
+
 def sample_hsv(
     hue: tuple[float, float], saturation: tuple[float, float], value: tuple[float, float]
 ) -> FloatImage:
@@ -39,6 +44,10 @@ def sample_white() -> FloatImage:
 
 def sample_black() -> FloatImage:
     return sample_hsv((0, 1), (0, 0.2), (0.05, 0.22))
+
+
+def sample_pastel() -> FloatImage:
+    return sample_hsv((0, 1), (0.02, 0.2), (0.72, 0.97))
 
 
 def sample_ink_color() -> FloatImage:

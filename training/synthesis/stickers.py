@@ -13,6 +13,7 @@ from .artwork import (
     add_circular_text,
     composite_artwork,
     create_artwork,
+    create_banner_layer,
     create_dense_pattern,
     create_icon_layer,
     draw_layer,
@@ -25,8 +26,24 @@ from .geometry import (
     compute_solidity,
     fill_holes,
 )
-from .images import FloatImage, Mask, blend_images, blur_image, create_solid_image, scale_brightness
-from .sampling import sample_boolean, sample_border_color, sample_ink_color, sample_log_uniform
+from .images import (
+    FloatImage,
+    Mask,
+    blend_images,
+    blur_image,
+    create_solid_image,
+    scale_brightness,
+    translate_image,
+)
+from .sampling import (
+    sample_black,
+    sample_boolean,
+    sample_border_color,
+    sample_ink_color,
+    sample_log_uniform,
+    sample_white,
+)
+from .scene import MEAN_STICKER_GAIN
 from .shapes import create_branched_mask, create_shape_mask
 from .textures import create_noise, crop_texture
 
@@ -78,6 +95,14 @@ def create_thin_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
     return (ink if sample_boolean(0.25) else color), mask
 
 
+def add_border(
+    color: FloatImage, depth: FloatImage, border_color: FloatImage, width_px: float
+) -> FloatImage:
+    """The cut is rarely centred on the print, so the border is thinner on one side."""
+    print_depth = translate_image(depth, np.random.uniform(-0.7, 0.7, 2) * width_px)
+    return blend_images(color, border_color, width_px - print_depth)
+
+
 def create_geometric_fill(assets: Assets) -> FloatImage:
     color = create_solid_image(sample_ink_color(), STICKER_SHAPE)
     fills = ["flat", "gradient", "regions", "texture", "pattern"]
@@ -120,7 +145,7 @@ def create_geometric_sticker(
         ring_color = choice([sample_border_color, sample_ink_color])()
         color = blend_images(color, ring_color, border_depth - depth)
     if border_color is not None:
-        color = blend_images(color, border_color, sample_log_uniform(3.5, 16) - depth)
+        color = add_border(color, depth, border_color, sample_log_uniform(3, 16))
     if shape in ("circle", "scalloped") and sample_boolean(0.5):
         color = add_circular_text(assets, color, uniform(128, 158))
     if shape == "circle" and sample_boolean(0.04):
@@ -128,20 +153,43 @@ def create_geometric_sticker(
     return color, mask
 
 
-def render_sticker(create_design: Callable[[], tuple[FloatImage, Mask]]) -> FloatImage:
-    """Return a design in the gamut of ink, cropped to its bounding box plus a 3 px margin."""
+def create_label_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
+    """A rectangle filled with lettering, such as a brand name or a bumper sticker."""
+    width, height = 330.0, 330 * uniform(0.22, 0.7)
+    mask = create_shape_mask(width, height, "rectangle")
+    margin = height * uniform(0.12, 0.4)
+    size = (width - margin, height - margin)
+    artwork = np.zeros((*STICKER_SHAPE, 4), np.float32)
+    draw_layer(artwork, create_banner_layer(assets, *size), size)
+    color = composite_artwork(create_solid_image(sample_ink_color(), STICKER_SHAPE), artwork)
+    border_depth = choice([0, margin * uniform(0.1, 0.4)])
+    return blend_images(color, sample_ink_color(), border_depth - compute_distance(mask)), mask
+
+
+def crop_sticker(sticker: FloatImage) -> FloatImage:
+    """Crop sticker to the bounding box of its alpha plus a 3 px margin."""
+    left, top, width, height = cv2.boundingRect((sticker[..., 3] > 0.1).astype(np.uint8))
+    cropped = sticker[top : top + height, left : left + width]
+    return cv2.copyMakeBorder(cropped, 3, 3, 3, 3, cv2.BORDER_CONSTANT | cv2.BORDER_ISOLATED)
+
+
+def limit_gamut(color: FloatImage) -> FloatImage:
+    """Reduce the saturation and the contrast to those of ink, which is sometimes faded."""
+    grey = cv2.cvtColor(cv2.cvtColor(color, cv2.COLOR_RGB2GRAY), cv2.COLOR_GRAY2RGB)
+    saturation = 0 if sample_boolean(0.05) else uniform(0.7, 1)
+    black_level = uniform(0.3, 0.6) if sample_boolean(0.04) else uniform(0.01, 0.16)
+    color = cv2.addWeighted(color, saturation, grey, 1 - saturation, 0)
+    return black_level + color * (uniform(0.92, 1) - black_level)
+
+
+def render_sticker(
+    create_design: Callable[[], tuple[FloatImage, Mask]], is_full_gamut: bool = False
+) -> FloatImage:
     color, mask = create_design()
     while mask.sum() < MIN_AREA_PX:
         color, mask = create_design()
-    left, top, width, height = cv2.boundingRect(mask)
-    grey = cv2.cvtColor(cv2.cvtColor(color, cv2.COLOR_RGB2GRAY), cv2.COLOR_GRAY2RGB)
-    saturation = 0 if sample_boolean(0.05) else uniform(0.65, 1)
-    black_level = uniform(0.02, 0.16)
-    color = cv2.addWeighted(color, saturation, grey, 1 - saturation, 0)
-    color = black_level + color * (uniform(0.92, 1) - black_level)
-    sticker = scale_brightness(color, mask)
-    sticker = cv2.merge([sticker, mask.astype(np.float32)])[top : top + height, left : left + width]
-    return cv2.copyMakeBorder(sticker, 3, 3, 3, 3, cv2.BORDER_CONSTANT)
+    color = scale_brightness(color if is_full_gamut else limit_gamut(color), mask)
+    return crop_sticker(cv2.merge([color, mask.astype(np.float32)]))
 
 
 def create_sticker(assets: Assets) -> FloatImage:
@@ -150,8 +198,9 @@ def create_sticker(assets: Assets) -> FloatImage:
         create_borderless_sticker,
         create_thin_sticker,
         create_geometric_sticker,
+        create_label_sticker,
     ]
-    return render_sticker(lambda: random.choices(factories, [34, 11, 19, 36])[0](assets))
+    return render_sticker(lambda: random.choices(factories, [33, 11, 16, 33, 7])[0](assets))
 
 
 def create_bordered_sticker(
@@ -160,6 +209,37 @@ def create_bordered_sticker(
     is_geometric = sample_boolean(geometric_share)
     create_design = create_geometric_sticker if is_geometric else create_die_cut_sticker
     return render_sticker(lambda: create_design(assets, border_color))
+
+
+def create_dark_sticker(assets: Assets) -> FloatImage:
+    """Artwork on black, with or without a thin white border."""
+
+    def create_design() -> tuple[FloatImage, Mask]:
+        shape = choice(["circle", "circle", "hexagon", "rectangle", "blob"])
+        mask = create_shape_mask(330, 330, shape)
+        artwork = create_artwork(assets, uniform(150, 270), uniform(150, 270))
+        color = composite_artwork(create_solid_image(sample_black(), STICKER_SHAPE), artwork)
+        if sample_boolean(0.7):
+            width_px = sample_log_uniform(2.5, 10)
+            color = add_border(color, compute_distance(mask), sample_white(), width_px)
+        return color, mask
+
+    return render_sticker(create_design)
+
+
+def create_kiss_cut_sticker(assets: Assets, paper_color: FloatImage) -> FloatImage:
+    """A sticker whose border is the paper of its sheet, so that only a faint cut line marks it."""
+
+    def create_design() -> tuple[FloatImage, Mask]:
+        artwork = np.zeros((*STICKER_SHAPE, 4), np.float32)
+        draw_layer(artwork, create_icon_layer(assets), (ARTWORK_EXTENT_PX,) * 2)
+        mask = (compute_distance(artwork[..., 3] < 0.5) < uniform(9, 20)).astype(np.uint8)
+        mask = fill_holes(close_mask(mask, randint(8, 30)))
+        paper = create_solid_image(paper_color / MEAN_STICKER_GAIN, STICKER_SHAPE)
+        gain = 1 - (compute_distance(mask) < 3) * uniform(0.03, 0.2)
+        return scale_brightness(composite_artwork(paper, artwork), gain), mask
+
+    return render_sticker(create_design, is_full_gamut=True)
 
 
 def compute_border_color(sticker: FloatImage) -> FloatImage:

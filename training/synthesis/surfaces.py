@@ -26,6 +26,15 @@ def create_texture_surface(assets: Assets, color: FloatImage) -> FloatImage:
     return crop_texture(assets.textures) * sample_hsv((0, 1), (0, 0.2), (0.6, 1.2))
 
 
+def create_duotone_surface(assets: Assets, color: FloatImage) -> FloatImage:
+    """Two superimposed textures at high contrast, like bark, cork, carpet or rust."""
+    layers = [cv2.cvtColor(crop_texture(assets.textures), cv2.COLOR_RGB2GRAY) for _ in range(2)]
+    first, second = ((layer - layer.mean()) / (layer.std() + 0.01) for layer in layers)
+    second_color = choice([sample_surface_color(), color**2 * 0.4])
+    surface = blend_images(create_solid_image(color), second_color, 0.4 + first * uniform(0.1, 0.5))
+    return scale_brightness(surface, (1 + second * uniform(0, 0.3)).clip(0.1))
+
+
 def create_plain_surface(assets: Assets, color: FloatImage) -> FloatImage:
     gain = 1 + create_fractal_noise() * sample_log_uniform(0.002, 0.06)
     return scale_brightness(create_solid_image(color), gain)
@@ -105,7 +114,8 @@ def create_defocused_surface(assets: Assets, color: FloatImage) -> FloatImage:
 def create_surface(assets: Assets) -> FloatImage:
     weights = {
         create_plain_surface: 24,
-        create_texture_surface: 28,
+        create_texture_surface: 22,
+        create_duotone_surface: 8,
         create_wood_surface: 15,
         create_stone_surface: 13,
         create_pattern_surface: 16,

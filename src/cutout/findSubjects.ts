@@ -23,7 +23,7 @@ interface TracedSubject {
 
 const MIN_SUBJECT_AREA_RATIO = 0.001;
 const MIN_CONFIDENT_LOGIT = 2;
-const CROP_PADDING_RATIO = 0.2;
+const CROP_PADDING_RATIO = 0.12;
 /** Lens blur mixes the background into the edge in proportion to the photo's long edge. */
 const FRINGE_WIDTH_RATIO = 1 / 700;
 /** JPEG's chroma subsampling spreads the background's colour this far in a photo of any size. */

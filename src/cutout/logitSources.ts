@@ -9,7 +9,7 @@ import { readResizedRegion } from './pixels';
 const MODEL_INPUT_SIZE_PX = 224;
 
 /** The model's logit at which a sticker begins. Below it lie shadows and logos that touch one. */
-const MODEL_THRESHOLD_LOGIT = 0.5;
+const MODEL_THRESHOLD_LOGIT = 0.75;
 
 /** The logit of a white pixel in a platform mask; black is its negative. */
 const PLATFORM_MASK_LOGIT = 8;

@@ -3,7 +3,7 @@ import { fillFalseHoles } from './holes';
 import { getCellArea, resampleLogits, type LogitMap } from './logitMap';
 import type { PixelRegion } from './pixels';
 
-const DETAIL_WEIGHT = 0.75;
+const DETAIL_WEIGHT = 0.9;
 /** Low enough that the second pass cannot join a neighbouring sticker to this one. */
 const NEIGHBOR_LOGIT = -60;
 const BACKGROUND_LOGIT = -4;

@@ -82,6 +82,10 @@ def create_icon_layer(assets: Assets) -> np.ndarray:
     return icon
 
 
+def create_empty_artwork() -> FloatImage:
+    return np.zeros((*STICKER_SHAPE, 4), np.float32)
+
+
 def draw_layer(
     canvas: FloatImage,
     layer: np.ndarray,
@@ -103,7 +107,7 @@ def draw_layer(
 
 def create_artwork(assets: Assets, width: float, height: float) -> FloatImage:
     """Return premultiplied RGBA artwork centred in a width x height box."""
-    canvas = np.zeros((STICKER_SIZE_PX, STICKER_SIZE_PX, 4), np.float32)
+    canvas = create_empty_artwork()
     layouts = ["icon", "text", "banner", "captioned", "horizontal", "collage"]
     match random.choices(layouts, [40, 13, 9, 17, 8, 13])[0]:
         case "icon":
@@ -162,7 +166,7 @@ def create_dense_pattern(assets: Assets) -> FloatImage:
     if sample_boolean(0.65):
         create_pattern = choice([create_pattern_surface] * 2 + [create_stone_surface])
         return create_pattern(assets, color)[:STICKER_SIZE_PX, :STICKER_SIZE_PX].clip(0, 1)
-    artwork = np.zeros((*STICKER_SHAPE, 4), np.float32)
+    artwork = create_empty_artwork()
     draw_layer(artwork, create_icon_layer(assets), (340, 340))
     tile = composite_artwork(create_solid_image(color, STICKER_SHAPE), artwork)
     tile = cv2.resize(tile, (randint(16, 56),) * 2, interpolation=cv2.INTER_AREA)

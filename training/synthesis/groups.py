@@ -9,7 +9,12 @@ import numpy as np
 
 from .assets import Assets
 from .images import FloatImage, create_solid_image
-from .sampling import sample_boolean, sample_direction, sample_log_uniform, sample_point
+from .sampling import (
+    sample_direction,
+    sample_log_uniform,
+    sample_point,
+    sample_rotation_degrees,
+)
 from .scene import Scene
 from .stickers import crop_sticker
 
@@ -39,7 +44,7 @@ def create_cluster(assets: Assets, stickers: list[FloatImage]) -> FloatImage:
     """Return a few of stickers, stuck over each other."""
     scene = create_transparent_scene(assets)
     for sticker in random.choices(stickers, k=randint(2, 6)):
-        angle_degrees = gauss(0, 20) if sample_boolean(0.6) else uniform(0, 360)
+        angle_degrees = sample_rotation_degrees(0.6, 20)
         center = sample_point(0.21)
         transform = scene.compute_transform(sticker, uniform(110, 185), center, angle_degrees)
         scene.draw_sticker(sticker, transform, uniform(0.2, 0.8))

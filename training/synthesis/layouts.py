@@ -9,13 +9,19 @@ import numpy as np
 
 from .geometry import compute_convex_hull, compute_distance
 from .images import SCENE_SHAPE, SCENE_SIZE_PX, FloatImage, Mask
-from .sampling import sample_boolean, sample_direction, sample_log_uniform, sample_point
+from .sampling import (
+    sample_boolean,
+    sample_direction,
+    sample_log_uniform,
+    sample_point,
+    sample_rotation_degrees,
+)
 from .scene import Scene
 
 MIN_PACKED_RADIUS_PX = 9
 
 
-def dilate_occupied(scene: Scene, kernel_size: int) -> Mask:
+def compute_occupied_mask(scene: Scene, kernel_size: int) -> Mask:
     """Return the pixels that are covered by a sticker or are close to one."""
     return cv2.dilate((scene.mask > 0.3).astype(np.uint8), np.ones((kernel_size,) * 2, np.uint8))
 
@@ -40,7 +46,7 @@ def draw_close_up(scene: Scene, sticker: FloatImage, frame_share: float, elevati
 
 def draw_crop(scene: Scene, sticker: FloatImage, elevation: float) -> None:
     """Frame sticker for the second pass: 20% padding, which the camera's zoom then reduces."""
-    angle_degrees = gauss(0, 15) if sample_boolean(0.7) else uniform(0, 360)
+    angle_degrees = sample_rotation_degrees(0.7, 15)
     rotation = cv2.getRotationMatrix2D((0, 0), angle_degrees, 1)[:, :2]
     outline = compute_convex_hull((sticker[..., 3] > 0.5).astype(np.uint8))[:, 0]
     points = outline @ rotation.T
@@ -66,13 +72,13 @@ def draw_stickers(scene: Scene, stickers: list[FloatImage]) -> None:
     elevation = sample_log_uniform(0.2, 4)
     for sticker in stickers:
         extent = base_extent * (uniform(0.7, 1.3) if count > 1 else 1)
-        occupied = dilate_occupied(scene, gap_kernel_size)
+        occupied = compute_occupied_mask(scene, gap_kernel_size)
         for attempt in range(14):
             extent *= 0.96 if attempt else 1
             margin = extent * scene.axis_scale * (0.15 if allow_cropping else 0.42)
             spread = (scene.placement_radius - margin).clip(8)
             center = scene.placement_center + np.random.uniform(-spread, spread)
-            angle_degrees = gauss(0, 12) if sample_boolean(0.65) else uniform(0, 360)
+            angle_degrees = sample_rotation_degrees(0.65, 12)
             transform = scene.compute_transform(sticker, extent, center, angle_degrees)
             if compute_overlap_share(sticker, transform, occupied) <= allow_overlap * 0.35:
                 break
@@ -82,12 +88,12 @@ def draw_stickers(scene: Scene, stickers: list[FloatImage]) -> None:
 
 
 def pack_stickers(
-    scene: Scene, stickers: list[FloatImage], is_available: np.ndarray, max_extent: float
+    scene: Scene, stickers: list[FloatImage], available_mask: np.ndarray, max_extent: float
 ) -> None:
-    """Fit stickers closely into the free part of is_available, smaller as the space runs out."""
+    """Fit stickers closely into the free part of available_mask, smaller as the space runs out."""
     gap_px = uniform(1, 6)
     for sticker in stickers:
-        clearance = compute_distance(is_available & (scene.mask < 0.3))
+        clearance = compute_distance(available_mask & (scene.mask < 0.3))
         radius = min(max_extent * uniform(0.35, 0.5) + gap_px, float(clearance.max()))
         if radius < MIN_PACKED_RADIUS_PX:
             return
@@ -101,7 +107,7 @@ def pack_stickers(
 def draw_neighbors(scene: Scene, neighbors: list[FloatImage], elevation: float) -> None:
     """Draw neighbors close around the centred sticker of a crop, mostly cut by the frame."""
     for neighbor in neighbors:
-        occupied = dilate_occupied(scene, 9)
+        occupied = compute_occupied_mask(scene, 9)
         extent, direction = uniform(90, 280), sample_direction()
         angle_degrees = gauss(0, 20)
         for distance in range(randint(150, 220), 380, 20):
@@ -117,7 +123,7 @@ def draw_collage(scene: Scene, stickers: list[FloatImage]) -> None:
     spread, base_extent = uniform(0.25, 0.45), uniform(90, 170)
     for sticker in stickers:
         extent, center = base_extent * uniform(0.6, 1.4), sample_point(spread)
-        angle_degrees = gauss(0, 25) if sample_boolean(0.5) else uniform(0, 360)
+        angle_degrees = sample_rotation_degrees(0.5, 25)
         transform = scene.compute_transform(sticker, extent, center, angle_degrees)
         scene.draw_sticker(sticker, transform, uniform(0.2, 0.6))
 

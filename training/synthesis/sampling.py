@@ -3,7 +3,7 @@
 import colorsys
 import math
 import random
-from random import choice, uniform
+from random import choice, gauss, uniform
 
 import numpy as np
 
@@ -28,6 +28,11 @@ def sample_point(spread: float) -> np.ndarray:
 def sample_direction() -> np.ndarray:
     angle_radians = uniform(0, 2 * math.pi)
     return np.array([math.cos(angle_radians), math.sin(angle_radians)])
+
+
+def sample_rotation_degrees(upright_probability: float, tilt_degrees: float) -> float:
+    """Return a tilt with deviation tilt_degrees, at upright_probability, or else any angle."""
+    return gauss(0, tilt_degrees) if sample_boolean(upright_probability) else uniform(0, 360)
 
 
 def sample_hsv(

@@ -76,12 +76,14 @@ class Scene:
         if self.has_hard_light:
             # Above 1, most of the shadow is at full depth.
             shadow_strength, elevation = uniform(0.4, 1.5), elevation * uniform(1, 2.5)
-        margin = 14 + 2 * elevation
+        margin_px = 14 + 2 * elevation
         height, width = sticker.shape[:2]
         corners = transform @ np.array([[0, width, 0, width], [0, 0, height, height], [1] * 4])
-        left, top = (corners.min(1) - margin).astype(np.int32).clip(0, SCENE_SIZE_PX - 16)
+        left, top = (corners.min(1) - margin_px).astype(np.int32).clip(0, SCENE_SIZE_PX - 16)
         minimum_end = (left + 16, top + 16)
-        right, bottom = (corners.max(1) + margin).astype(np.int32).clip(minimum_end, SCENE_SIZE_PX)
+        right, bottom = (
+            (corners.max(1) + margin_px).astype(np.int32).clip(minimum_end, SCENE_SIZE_PX)
+        )
         region = np.s_[top:bottom, left:right]
         transform = transform - [[0, 0, left], [0, 0, top]]
         while abs(np.linalg.det(transform[:, :2])) < 0.16:

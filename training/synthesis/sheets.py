@@ -45,9 +45,9 @@ def draw_sticker_sheet(scene: Scene, paper_color: FloatImage, designs: list[Floa
     u, v = rotate_grid(center, angle)
     depth = compute_box_depth(u, v, width, height, uniform(1, 18))
     scene.draw_distractor(create_plain_surface(scene.assets, paper_color), depth, uniform(0.5, 8))
-    is_available = depth > uniform(4, 12)
+    available_mask = depth > uniform(4, 12)
     if sample_boolean(0.6):
-        is_available &= v > TITLE_HEIGHT_PX + 6 - height / 2
+        available_mask &= v > TITLE_HEIGHT_PX + 6 - height / 2
         title = render_text(scene.assets, randint(1, 2))
         scale = min(0.7 * width / title.shape[1], 0.7 * TITLE_HEIGHT_PX / title.shape[0])
         transform = cv2.getRotationMatrix2D((0, 0), -np.degrees(angle), scale)
@@ -56,4 +56,4 @@ def draw_sticker_sheet(scene: Scene, paper_color: FloatImage, designs: list[Floa
         scene.draw_mark(title, transform, uniform(0.3, 1))
     scene.axis_scale = np.sqrt(scene.axis_scale)
     stickers = random.choices(designs, k=randint(8, 26))
-    pack_stickers(scene, stickers, is_available, uniform(55, 115))
+    pack_stickers(scene, stickers, available_mask, uniform(55, 115))

@@ -15,6 +15,7 @@ from .artwork import (
     create_artwork,
     create_banner_layer,
     create_dense_pattern,
+    create_empty_artwork,
     create_icon_layer,
     draw_layer,
 )
@@ -76,7 +77,7 @@ def create_die_cut_sticker(
 
 
 def create_borderless_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
-    artwork = np.zeros((STICKER_SIZE_PX, STICKER_SIZE_PX, 4), np.float32)
+    artwork = create_empty_artwork()
     draw_layer(artwork, create_icon_layer(assets), (320, 320))
     mask = (artwork[..., 3] > 0.5).astype(np.uint8)
     component_count, labels, statistics, _ = cv2.connectedComponentsWithStats(mask)
@@ -98,7 +99,7 @@ def create_thin_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
 def add_border(
     color: FloatImage, depth: FloatImage, border_color: FloatImage, width_px: float
 ) -> FloatImage:
-    """The cut is rarely centred on the print, so the border is thinner on one side."""
+    """Return color with a border of mean width_px, thinner on one side as after an offset cut."""
     print_depth = translate_image(depth, np.random.uniform(-0.7, 0.7, 2) * width_px)
     return blend_images(color, border_color, width_px - print_depth)
 
@@ -159,7 +160,7 @@ def create_label_sticker(assets: Assets) -> tuple[FloatImage, Mask]:
     mask = create_shape_mask(width, height, "rectangle")
     margin = height * uniform(0.12, 0.4)
     size = (width - margin, height - margin)
-    artwork = np.zeros((*STICKER_SHAPE, 4), np.float32)
+    artwork = create_empty_artwork()
     draw_layer(artwork, create_banner_layer(assets, *size), size)
     color = composite_artwork(create_solid_image(sample_ink_color(), STICKER_SHAPE), artwork)
     border_depth = choice([0, margin * uniform(0.1, 0.4)])
@@ -231,7 +232,7 @@ def create_kiss_cut_sticker(assets: Assets, paper_color: FloatImage) -> FloatIma
     """A sticker whose border is the paper of its sheet, so that only a faint cut line marks it."""
 
     def create_design() -> tuple[FloatImage, Mask]:
-        artwork = np.zeros((*STICKER_SHAPE, 4), np.float32)
+        artwork = create_empty_artwork()
         draw_layer(artwork, create_icon_layer(assets), (ARTWORK_EXTENT_PX,) * 2)
         mask = (compute_distance(artwork[..., 3] < 0.5) < uniform(9, 20)).astype(np.uint8)
         mask = fill_holes(close_mask(mask, randint(8, 30)))

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { Point } from '../src/domain/placementGeometry';
 import { expect, test } from './support/fixtures';
 import { decodePng } from './support/png';
-import { getSamplePath } from './support/PreviewApp';
+import { getSamplePath, type PreviewApp } from './support/PreviewApp';
 
 /** Touches the brush canvas. Each step lists every finger that is down, as offsets from its centre. */
 async function touchCanvas(page: Page, steps: Point[][]): Promise<void> {
@@ -40,15 +40,23 @@ async function readCenterAlphas(page: Page): Promise<number[]> {
     .map((png) => png.getPixel(png.width / 2, png.height / 2)[3]);
 }
 
-test('a tap on one of five stickers leaves it out', async ({ app, page }) => {
+async function reviewFiveStickers(app: PreviewApp, page: Page): Promise<void> {
   await app.launchApp();
   await app.pressButton('Capture a sticker');
   await app.pickFiles('Choose from Photos', getSamplePath('photos/desk-multiple.jpg'));
   await expect(page.getByText('5 stickers found')).toBeVisible();
+}
+
+async function tapFifthSticker(page: Page): Promise<void> {
   const photo = page.getByTestId('cutout-picker');
   const { width, height } = (await photo.boundingBox())!;
-
   await photo.tap({ position: { x: 0.35 * width, y: 0.85 * height } });
+}
+
+test('a tap on one of five stickers leaves it out', async ({ app, page }) => {
+  await reviewFiveStickers(app, page);
+
+  await tapFifthSticker(page);
 
   await expect(page.getByRole('checkbox', { name: 'Sticker 5' })).not.toBeChecked();
   await expect(app.getButton('Save 4 stickers')).toBeEnabled();
@@ -97,14 +105,9 @@ test('a pinch in brush mode leaves the mask unchanged', async ({ app, page }) =>
 });
 
 test('a touch-up changes only its own sticker among four that are saved', async ({ app, page }) => {
-  await app.launchApp();
-  await app.pressButton('Capture a sticker');
-  await app.pickFiles('Choose from Photos', getSamplePath('photos/desk-multiple.jpg'));
-  await expect(page.getByText('5 stickers found')).toBeVisible();
+  await reviewFiveStickers(app, page);
 
-  const photo = page.getByTestId('cutout-picker');
-  const { width, height } = (await photo.boundingBox())!;
-  await photo.tap({ position: { x: 0.35 * width, y: 0.85 * height } });
+  await tapFifthSticker(page);
   await expect(page.getByRole('checkbox', { name: 'Sticker 5' })).not.toBeChecked();
   await app.pressButton('Touch up sticker 2');
   await touchCanvas(page, [[{ x: -60, y: 0 }], [{ x: -20, y: 0 }], [{ x: 60, y: 0 }]]);
